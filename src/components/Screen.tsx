@@ -1,0 +1,40 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStyles } from '../hooks/useStyles';
+import { defineStyles } from '../utils/theme';
+
+export const createScreenStyles = defineStyles(({ colors, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  body: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+  },
+}));
+
+/** The page. Its header and bottom bar apply the safe-area insets. */
+export function Screen({ children }: PropsWithChildren): ReactElement {
+  return <View style={useStyles(createScreenStyles).screen}>{children}</View>;
+}
+
+/** A scrolling column of cards inside the gutter. */
+export function ScreenBody({
+  children,
+  contentContainerStyle,
+  ...scrollProps
+}: ScrollViewProps): ReactElement {
+  const styles = useStyles(createScreenStyles);
+  const insets = useSafeAreaInsets();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.body, contentContainerStyle]}
+      {...scrollProps}
+    >
+      {children}
+      <View style={{ height: insets.bottom }} />
+    </ScrollView>
+  );
+}

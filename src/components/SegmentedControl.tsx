@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useStyles } from '../hooks/useStyles';
+import { defineStyles } from '../utils/theme';
+import { AppText } from './AppText';
+import type { Option } from './ChipGroup';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  /** Read by screen readers only. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+const createStyles = defineStyles(({ colors, spacing, radii, sizes }) => ({
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.button,
+    backgroundColor: colors.sunken,
+  },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.button - spacing.xs,
+  },
+  selected: { backgroundColor: colors.surface },
+  label: { flexShrink: 1 },
+}));
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const tone = isSelected ? 'ink' : 'inkSoft';
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              {option.icon && <Icon name={option.icon} size={15} tone={tone} />}
+              <AppText
+                variant="small"
+                weight={isSelected ? 'semibold' : 'medium'}
+                tone={tone}
+                align="center"
+                style={styles.label}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

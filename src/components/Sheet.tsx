@@ -1,0 +1,191 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStyles } from '../hooks/useStyles';
+import { useTheme } from '../hooks/useTheme';
+import { defineStyles } from '../utils/theme';
+import { AppText } from './AppText';
+import { DiscardDialog } from './Dialog';
+import { IconButton } from './IconButton';
+
+const FULL_HEIGHT = ['100%'];
+const ANIMATION = { duration: 220 };
+
+interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  /** Asks before closing. */
+  isDirty?: boolean;
+  /** Keeps the sheet tall while its content changes, as in a searchable list. */
+  fullHeight?: boolean;
+  /** Rendered in a portal, so contexts provided inside the screen do not reach them. */
+  children: ReactNode;
+}
+
+const createStyles = defineStyles(({ colors, spacing, radii }) => ({
+  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.hairline,
+  },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -spacing.sm,
+    marginBottom: -spacing.sm,
+  },
+  title: { flex: 1 },
+}));
+
+function SheetContainer({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={useStyles(createStyles).container}>
+      {children}
+    </View>
+  );
+}
+
+// The library's own background and handle announce themselves as sliders.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles(createStyles).background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  return <View style={useStyles(createStyles).handle} />;
+}
+
+export function Sheet({ visible, ...sheetProps }: SheetProps): ReactNode {
+  // BottomSheetModal slides out by itself when it is unmounted.
+  return visible ? <OpenSheet {...sheetProps} /> : null;
+}
+
+function OpenSheet({
+  title,
+  onClose,
+  isDirty = false,
+  fullHeight = false,
+  children,
+}: Omit<SheetProps, 'visible'>): ReactElement {
+  const styles = useStyles(createStyles);
+  const { spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const modalRef = useRef<BottomSheetModal>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const requestClose = useCallback(() => {
+    if (isDirty) setIsConfirming(true);
+    else modalRef.current?.dismiss();
+  }, [isDirty]);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [requestClose]);
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={1}
+        pressBehavior={isDirty ? 0 : 'close'}
+        onPress={() => setIsConfirming(isDirty)}
+        style={[backdropProps.style, styles.backdrop]}
+      />
+    ),
+    [isDirty, styles],
+  );
+
+  function handleDismiss(): void {
+    // The library also reports the end of the exit animation, when the ref is already detached.
+    if (modalRef.current) onClose();
+  }
+
+  return (
+    <>
+      <BottomSheetModal
+        ref={modalRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        stackBehavior="push"
+        animationConfigs={ANIMATION}
+        topInset={insets.top + spacing.xxl}
+        snapPoints={fullHeight ? FULL_HEIGHT : undefined}
+        enableDynamicSizing={!fullHeight}
+        enablePanDownToClose={!isDirty}
+        containerComponent={SheetContainer}
+        backdropComponent={renderBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onDismiss={handleDismiss}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            aria-label={title}
+            // The sheet is sized by its content, so this padding lifts it above the keyboard.
+            style={[
+              styles.content,
+              { paddingBottom: Math.max(keyboardHeight, insets.bottom) + spacing.lg },
+            ]}
+          >
+            <View style={styles.header}>
+              <AppText role="heading" variant="title" align="left" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label="Close" variant="plain" onPress={requestClose} />
+            </View>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheetModal>
+      <DiscardDialog
+        visible={isConfirming}
+        onConfirm={onClose}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

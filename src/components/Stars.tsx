@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStyles } from '../hooks/useStyles';
+import { defineStyles } from '../utils/theme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+const STAR_VALUES = [1, 2, 3, 4, 5];
+
+interface StarsProps {
+  value: number;
+  size?: number;
+}
+
+interface StarInputProps {
+  /** 0 while nothing is chosen. */
+  value: number;
+  onChange: (stars: number) => void;
+}
+
+const createStyles = defineStyles(({ sizes }) => ({
+  row: { flexDirection: 'row', gap: 1 },
+  target: {
+    width: sizes.control,
+    height: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));
+
+function getStarIcon(star: number, value: number): IconName {
+  const nearestHalf = Math.round(value * 2) / 2;
+  if (nearestHalf >= star) return 'star';
+  return nearestHalf === star - 0.5 ? 'star-half' : 'star-outline';
+}
+
+export function Stars({ value, size = 14 }: StarsProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <View accessible role="img" aria-label={`${value} out of 5 stars`} style={styles.row}>
+      {STAR_VALUES.map((star) => (
+        <Icon key={star} name={getStarIcon(star, value)} size={size} tone="star" />
+      ))}
+    </View>
+  );
+}
+
+export function StarInput({ value, onChange }: StarInputProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <View role="radiogroup" aria-label="Rating" style={styles.row}>
+      {STAR_VALUES.map((star) => (
+        <Touchable
+          key={star}
+          role="radio"
+          aria-label={star === 1 ? '1 star' : `${star} stars`}
+          aria-checked={star === value}
+          onPress={() => onChange(star)}
+          style={styles.target}
+        >
+          <Icon name={getStarIcon(star, value)} size={36} tone="star" />
+        </Touchable>
+      ))}
+    </View>
+  );
+}

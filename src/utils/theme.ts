@@ -1,0 +1,105 @@
+import { StyleSheet } from 'react-native';
+
+const lightColors = {
+  page: '#F8F3EC',
+  surface: '#FFFCF7',
+  sunken: '#EFE8DD',
+  hairline: '#E3DACC',
+  outline: '#8C7E6D',
+  ink: '#332C26',
+  inkSoft: '#5C5248',
+  inkFaint: '#6D6256',
+  brand: '#765A3A',
+  brandWash: '#F0E5D5',
+  clay: '#9C4E28',
+  clayWash: '#F9E7DB',
+  good: '#356B40',
+  goodWash: '#E3EFDF',
+  caution: '#7F5B0C',
+  cautionWash: '#F8ECCB',
+  critical: '#A23F35',
+  criticalWash: '#F9E4DF',
+  onSolid: '#FFFCF7',
+  star: '#AD7410',
+  scrim: 'rgba(33, 26, 19, 0.5)',
+};
+
+const darkColors: typeof lightColors = {
+  page: '#1B1713',
+  surface: '#26201B',
+  sunken: '#322A23',
+  hairline: '#40372E',
+  outline: '#8A7C6C',
+  ink: '#F4ECE1',
+  inkSoft: '#CFC3B4',
+  inkFaint: '#B0A393',
+  brand: '#D8B88F',
+  brandWash: '#3D3123',
+  clay: '#EBA37C',
+  clayWash: '#432B1E',
+  good: '#94C898',
+  goodWash: '#243626',
+  caution: '#E5C169',
+  cautionWash: '#3C3116',
+  critical: '#F0A095',
+  criticalWash: '#452622',
+  onSolid: '#211A13',
+  star: '#E8B648',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+};
+
+/** One family a weight: Android does not apply `fontWeight` to fonts loaded at runtime. */
+export const fonts = {
+  regular: 'Figtree-Regular',
+  medium: 'Figtree-Medium',
+  semibold: 'Figtree-SemiBold',
+  bold: 'Figtree-Bold',
+} as const;
+
+const measures = {
+  fonts,
+  spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, gutter: 16 },
+  radii: { sm: 12, md: 16, lg: 20, button: 14, sheet: 24, pill: 999 },
+  sizes: { touchTarget: 44, control: 48 },
+  shadows: { card: '0 2px 8px rgba(0, 0, 0, 0.06)', floating: '0 4px 16px rgba(0, 0, 0, 0.18)' },
+  typography: {
+    display: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 38 },
+    title: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },
+    header: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 22 },
+    section: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 21 },
+    body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
+    small: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19 },
+    caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+    footnote: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+    tab: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 14 },
+    label: {
+      fontFamily: fonts.semibold,
+      fontSize: 12,
+      lineHeight: 16,
+      letterSpacing: 0.6,
+      textTransform: 'uppercase',
+    },
+  },
+} as const;
+
+export type Theme = typeof measures & { isDark: boolean; colors: typeof lightColors };
+export type ColorName = keyof Theme['colors'];
+export type TextVariant = keyof Theme['typography'];
+export type FontWeight = keyof Theme['fonts'];
+/** A colour that has a matching `${tone}Wash` background. */
+export type Tone = 'brand' | 'clay' | 'good' | 'caution' | 'critical';
+
+export const lightTheme: Theme = { ...measures, isDark: false, colors: lightColors };
+export const darkTheme: Theme = { ...measures, isDark: true, colors: darkColors };
+
+/** Types a theme-to-styles factory for `useStyles`, and builds its sheet once per theme. */
+export function defineStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  factory: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+): (theme: Theme) => Styles {
+  const sheets = new Map<Theme, Styles>();
+  return (theme) => {
+    const sheet = sheets.get(theme) ?? StyleSheet.create<Styles>(factory(theme));
+    sheets.set(theme, sheet);
+    return sheet;
+  };
+}

@@ -1,0 +1,23 @@
+import Toast from 'react-native-toast-message';
+
+export type ToastType = 'success' | 'error' | 'info';
+
+interface ToastOptions {
+  type?: ToastType;
+  detail?: string;
+  onPress?: () => void;
+}
+
+export function showToast(message: string, options: ToastOptions = {}): void {
+  const { type = 'success', detail, onPress } = options;
+  Toast.show({
+    type,
+    text1: message,
+    text2: detail,
+    visibilityTime: type === 'success' ? 2500 : 5000,
+    onPress: () => {
+      Toast.hide();
+      onPress?.();
+    },
+  });
+}
