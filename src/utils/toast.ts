@@ -1,4 +1,5 @@
 import Toast from 'react-native-toast-message';
+import { getErrorMessage } from '../services/api/http';
 
 export type ToastType = 'success' | 'error' | 'info';
 
@@ -20,4 +21,8 @@ export function showToast(message: string, options: ToastOptions = {}): void {
       onPress?.();
     },
   });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), { type: 'error' });
 }
