@@ -1,0 +1,85 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { PagedItems } from '../hooks/usePagedList';
+import { useStyles } from '../hooks/useStyles';
+import { useTheme } from '../hooks/useTheme';
+import { defineStyles } from '../utils/theme';
+import { Banner } from './Banner';
+import { ErrorState } from './ErrorState';
+import { PullToRefresh } from './PullToRefresh';
+import { SkeletonList } from './Skeleton';
+
+// By default FlashList anchors the first visible row, which hides rows added above it.
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData'> {
+  list: PagedItems<Item>;
+  renderItem: (item: Item, index: number) => ReactElement;
+  empty: ReactNode;
+  skeleton?: ReactNode;
+  /** Scrolls with the list, and shows in every state. */
+  header?: ReactNode;
+  /** Follows the last loaded item. */
+  footer?: ReactNode;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+const createStyles = defineStyles(({ spacing }) => ({
+  // The gutter is inside each row, so that card shadows are not clipped.
+  row: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  end: { paddingBottom: spacing.xs },
+}));
+
+export function PagedList<Item extends { id: string }>({
+  list,
+  renderItem,
+  empty,
+  skeleton = <SkeletonList />,
+  header,
+  footer,
+  ...listProps
+}: PagedListProps<Item>): ReactElement {
+  const styles = useStyles(createStyles);
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  function renderEnd(): ReactNode {
+    if (list.items.length === 0) {
+      if (list.isLoading) return skeleton;
+      return list.error ? <ErrorState error={list.error} onRetry={list.refresh} /> : empty;
+    }
+    if (list.isLoadingMore) {
+      return <ActivityIndicator aria-label="Loading more" color={colors.brand} />;
+    }
+    if (list.hasLoadMoreFailed) {
+      return (
+        <Banner
+          message="The rest didn’t load."
+          action={{ label: 'Retry', onPress: list.loadMore }}
+        />
+      );
+    }
+    return footer;
+  }
+
+  return (
+    <FlashList
+      data={list.items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
+      ListHeaderComponent={header ? <View style={styles.row}>{header}</View> : null}
+      ListFooterComponent={
+        <View style={[styles.row, styles.end, { marginBottom: insets.bottom }]}>{renderEnd()}</View>
+      }
+      onEndReached={list.hasLoadMoreFailed ? undefined : list.loadMore}
+      onEndReachedThreshold={1}
+      refreshControl={<PullToRefresh refreshing={list.isRefreshing} onRefresh={list.refresh} />}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { Page } from '../../domain/wire';
+import { useLoadState, type LoadOptions, type LoadState } from './useLoadState';
+
+export interface PagedItems<Item> extends LoadState {
+  items: Item[];
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  hasLoadMoreFailed: boolean;
+  loadMore: () => void;
+}
+
+/** An item that moves between two requests can arrive on two pages. */
+function getUniqueItems<Item extends { id: string }>(pages: Page<Item>[]): Item[] {
+  const entries = pages.flatMap((page) => page.items.map((item) => [item.id, item] as const));
+  return [...new Map(entries).values()];
+}
+
+/** Loads a list by cursor. `firstPage` exposes whatever the response holds besides its items. */
+export function usePagedList<ListPage extends Page<{ id: string }>>(
+  queryKey: QueryKey,
+  loadPage: (cursor: string | undefined) => Promise<ListPage>,
+  { enabled, keepPrevious }: LoadOptions = {},
+): PagedItems<ListPage['items'][number]> & { firstPage: ListPage | undefined } {
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => loadPage(pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    enabled,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+  const pages = query.data?.pages;
+  const items = useMemo(() => getUniqueItems(pages ?? []), [pages]);
+
+  async function loadMore(): Promise<void> {
+    if (!query.hasNextPage) return;
+    // Cancelling a refetch would keep stale rows, so the next page waits for it.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return {
+    ...useLoadState(queryKey, query),
+    items,
+    firstPage: pages?.[0],
+    hasMore: query.hasNextPage,
+    isLoadingMore: query.isFetchingNextPage,
+    hasLoadMoreFailed: query.isFetchNextPageError && !query.isFetching,
+    loadMore,
+  };
+}

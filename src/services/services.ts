@@ -1,0 +1,19 @@
+import type { ComponentType } from 'react';
+import type { Api } from './api/api';
+import type { DateTimeInputProps } from './dateTime/dateTimeInput';
+import type { NetworkService } from './network/networkService';
+import type { SessionService } from './session/sessionService';
+import type { StorageService } from './storage/storageService';
+
+/** Everything outside the app's own code. Only entry points build it. */
+export interface Services {
+  /** The server's address, without a trailing slash. */
+  apiUrl: string;
+  api: Api;
+  session: SessionService;
+  storage: StorageService;
+  network: NetworkService;
+  /** Opens the app's page in the system settings. */
+  openSettings: () => Promise<void>;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+}
