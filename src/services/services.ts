@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { Api } from './api/api';
 import type { DateTimeInputProps } from './dateTime/dateTimeInput';
 import type { NetworkService } from './network/networkService';
+import type { PhotoService } from './photos/photoService';
 import type { SessionService } from './session/sessionService';
 import type { StorageService } from './storage/storageService';
 
@@ -13,6 +14,7 @@ export interface Services {
   session: SessionService;
   storage: StorageService;
   network: NetworkService;
+  photos: PhotoService;
   /** Opens the app's page in the system settings. */
   openSettings: () => Promise<void>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
