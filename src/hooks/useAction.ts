@@ -15,6 +15,8 @@ export interface Action<Input> {
   /** Never throws, and ignores calls while the previous one is pending. */
   run: (input: Input) => void;
   isPending: boolean;
+  /** The input of the pending call, for an optimistic display. */
+  pendingInput: Input | undefined;
 }
 
 export function useAction<Input = void, Result = unknown>(
@@ -26,7 +28,7 @@ export function useAction<Input = void, Result = unknown>(
   // `isPending` changes only on the next render, which a double tap can precede.
   const isRunning = useRef(false);
 
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending, variables } = useMutation({
     mutationFn: (input: Input) => perform(input),
     async onSuccess(result, input) {
       await onSuccess?.(result, input);
@@ -41,6 +43,7 @@ export function useAction<Input = void, Result = unknown>(
 
   return {
     isPending,
+    pendingInput: isPending ? variables : undefined,
     run(input) {
       if (isRunning.current) return;
       isRunning.current = true;

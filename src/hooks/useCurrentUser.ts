@@ -1,4 +1,4 @@
-import type { User } from '../../domain/user';
+import type { User } from '../../domain/users';
 import { useSession } from './useSession';
 
 /** For signed-in screens, which unmount in the same render that ends the session. */

@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createDeviceNetwork } from '../../src/services/network/deviceNetwork';
+import { createPhotoService } from '../../src/services/photos/photoService';
+import { addServerClients } from '../../src/services/serverClients';
+import type { Services } from '../../src/services/services';
+import { createSessionService } from '../../src/services/session/sessionService';
+import { createStorageService } from '../../src/services/storage/storageService';
+import { showToast } from '../../src/utils/toast';
+import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import { browserPhotoPlatform } from './browserPhotoPlatform';
+import { tabSessionStorage } from './tabStorage';
+
+/** A page cannot open the browser's settings. */
+async function showSettingsPrompt(): Promise<void> {
+  showToast('Open this site’s settings', {
+    type: 'info',
+    detail: 'Use the icon beside the address bar.',
+  });
+}
+
+export function createBrowserServices(apiUrl: string): Services {
+  return addServerClients({
+    apiUrl,
+    session: createSessionService(tabSessionStorage),
+    storage: createStorageService(AsyncStorage),
+    network: createDeviceNetwork(apiUrl),
+    photos: createPhotoService(browserPhotoPlatform),
+    openSettings: showSettingsPrompt,
+    DateTimeInput: BrowserDateTimeInput,
+  });
+}

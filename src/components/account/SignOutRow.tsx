@@ -1,0 +1,30 @@
+import { useState, type ReactElement } from 'react';
+import { useSignOut } from '../../hooks/useSignOut';
+import { Dialog } from '../Dialog';
+import { SettingsRow } from '../SettingsRow';
+
+export function SignOutRow(): ReactElement {
+  const signOut = useSignOut();
+  const unsentCount: number = 0;
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <SettingsRow
+        icon="log-out-outline"
+        label={signOut.isPending ? 'Signing out…' : 'Sign out'}
+        onPress={unsentCount > 0 ? () => setIsConfirming(true) : signOut.run}
+      />
+      <Dialog
+        visible={isConfirming}
+        title="Sign out with unsent messages?"
+        message="Messages that are still waiting to be sent will be deleted from this phone."
+        confirmLabel="Delete and sign out"
+        cancelLabel="Stay signed in"
+        destructive
+        busy={signOut.isPending}
+        onConfirm={signOut.run}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

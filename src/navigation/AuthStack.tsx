@@ -1,0 +1,23 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { ChooseRoleScreen } from '../screens/auth/ChooseRoleScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
+import type { AuthRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<AuthRoutes>();
+
+export function AuthStack({ hasSession }: { hasSession: boolean }): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {hasSession ? (
+        <Stack.Screen name="ChooseRole" component={ChooseRoleScreen} />
+      ) : (
+        <>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

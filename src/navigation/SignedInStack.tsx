@@ -1,0 +1,37 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Fragment, type ReactElement } from 'react';
+import type { Role } from '../../domain/users';
+import { CreditsScreen } from '../screens/account/CreditsScreen';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
+import { EditAccountScreen } from '../screens/account/EditAccountScreen';
+import type { StackRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function getRecordId(params: StackRoutes[keyof StackRoutes] = {}): string | undefined {
+  if ('threadId' in params) return params.threadId;
+  if ('orderId' in params) return params.orderId;
+  if ('shopId' in params) return params.shopId;
+  return 'profileId' in params ? params.profileId : undefined;
+}
+
+export function SignedInStack({ role }: { role: Role }): ReactElement {
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      // A link can point the open screen at another record, which must not inherit its state.
+      screenLayout={({ route, children }) => (
+        <Fragment key={getRecordId(route.params)}>{children}</Fragment>
+      )}
+    >
+      <Stack.Screen name="Tabs">{() => <TabNavigator role={role} />}</Stack.Screen>
+      <Stack.Screen name="EditAccount" component={EditAccountScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="Credits" component={CreditsScreen} />
+      {role !== 'verifier' && <></>}
+      {role === 'customer' && <></>}
+      {role === 'verifier' && <></>}
+    </Stack.Navigator>
+  );
+}

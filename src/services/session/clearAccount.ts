@@ -1,0 +1,11 @@
+import type { Services } from '../services';
+
+/** Ends the session and removes what `userId` stored on this device. A 401 does only the first. */
+export async function clearAccount(services: Services, userId: string): Promise<void> {
+  // This comes first, so that no screen or queue is left to write the data again.
+  await services.session.endSession();
+  await Promise.all([
+    services.storage.removeAccountData(userId),
+    services.photos.deleteAccountPhotos(userId),
+  ]);
+}
