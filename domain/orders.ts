@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { dateSchema, optionalDateSchema } from './dates';
 import { LIMITS } from './limits';
 import type { MeasurementProfile } from './measurements';
-import { optionalNumberInputSchema, parseRupees } from './numbers';
+import { normalizeDigits, optionalNumberInputSchema, parseRupees } from './numbers';
 import { ORDER_STATUSES, type OrderStatus } from './orderMoves';
 import { searchTextSchema } from './searchText';
 import { categorySchema, type Category } from './shops';
@@ -143,3 +143,9 @@ export const ordersQuerySchema = pageQuerySchema.extend({
   q: searchTextSchema.optional(),
 });
 export type OrdersQuery = z.input<typeof ordersQuerySchema>;
+
+/** Reads "1042" or "#1042", in any digits. */
+export function parseOrderNumber(text: string): number | null {
+  const digits = /^#?\s*(\d{1,9})$/.exec(normalizeDigits(text).trim())?.[1];
+  return digits ? Number(digits) : null;
+}

@@ -1,0 +1,25 @@
+import { runCommand } from './command';
+import { startServer } from './server';
+import { createLogger } from './services/logger';
+import { createSmtpSender } from './services/mail';
+import { createKannelSender } from './services/sms';
+import { readServerSettings } from './settings';
+
+await runCommand(async () => {
+  const settings = readServerSettings(process.env);
+  const logger = createLogger('info');
+  const server = await startServer({
+    databaseUrl: settings.DATABASE_URL,
+    authSecret: settings.AUTH_SECRET,
+    mediaDirectory: settings.MEDIA_DIR,
+    host: settings.HOST,
+    port: settings.PORT,
+    corsOrigins: settings.CORS_ORIGINS,
+    trustedProxyHops: settings.TRUSTED_PROXY_HOPS,
+    mail: createSmtpSender(settings.SMTP_URL, settings.MAIL_FROM),
+    sms: settings.SMS_GATEWAY_URL ? createKannelSender(settings.SMS_GATEWAY_URL) : null,
+    logger,
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.close());
+  logger.info(`Turpai is listening on ${server.url}`);
+});
