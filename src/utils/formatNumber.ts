@@ -12,12 +12,14 @@ export function formatRating(ratingAvg: number): string {
   return ratingAvg.toFixed(1);
 }
 
-/** Inches show as a tape measure reads, "30½ in", when they are whole eighths. */
-export function formatLength(value: number, unit: MeasurementUnit): string {
+/** Inches show as a tape measure reads, "30½", when they are whole eighths. */
+export function formatLengthValue(value: number, unit: MeasurementUnit): string {
   const glyph = unit === 'in' ? EIGHTH_GLYPHS[(value % 1) * 8] : undefined;
-  return glyph === undefined
-    ? `${Number(value.toFixed(2))} ${unit}`
-    : `${Math.floor(value)}${glyph} in`;
+  return glyph === undefined ? String(Number(value.toFixed(2))) : `${Math.floor(value)}${glyph}`;
+}
+
+export function formatLength(value: number, unit: MeasurementUnit): string {
+  return `${formatLengthValue(value, unit)} ${unit}`;
 }
 
 /** "1 review", "1,200 reviews". */

@@ -1,0 +1,88 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { createCustomer, createOrder, createParties } from '../support/factories';
+import { createHttpClient, getAllItems, getBody } from '../support/httpClient';
+import { setUpTestServer } from '../support/setUpTestServer';
+import { startSmtpServer } from '../support/smtpServer';
+import { TEST_AUTH_SECRET } from '../support/testServer';
+
+const server = setUpTestServer();
+
+function spawnCommand(commandArguments, settings = {}) {
+  const env = {
+    ...process.env,
+    DATABASE_URL: server.databaseUrl,
+    AUTH_SECRET: TEST_AUTH_SECRET,
+    SMTP_URL: 'smtp://127.0.0.1',
+    MAIL_FROM: 'Turpai <hello@example.com>',
+    MEDIA_DIR: server.mediaDirectory,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    ...settings,
+  };
+  const child = spawn(process.execPath, ['--import', 'tsx', ...commandArguments], { env });
+  onTestFinished(() => void child.kill());
+  return child;
+}
+
+async function runToExit(commandArguments, settings?) {
+  const child = spawnCommand(commandArguments, settings);
+  const [stderr, [exitCode]] = await Promise.all([text(child.stderr), once(child, 'exit')]);
+  return { exitCode, stderr };
+}
+
+describe('the release server', () => {
+  test('signs a user in over SMTP, and exits cleanly on SIGTERM', async () => {
+    const smtpServer = await startSmtpServer();
+    onTestFinished(smtpServer.close);
+    const child = spawnCommand(['server/main.ts'], { SMTP_URL: smtpServer.url });
+    const [firstLine] = await once(child.stdout, 'data');
+    const client = createHttpClient(String(firstLine).match(/http:[^"]+/)[0]);
+
+    const email = 'release@example.com';
+    await getBody(client.post('/auth/otp/request', { email }));
+    const [, code] = smtpServer.messages[0].source.match(/(\d{6}) is your Turpai code/);
+    expect((await client.post('/auth/otp/verify', { email, code })).body.user.email).toBe(email);
+
+    child.kill('SIGTERM');
+    expect(await once(child, 'exit')).toEqual([0, null]);
+  });
+
+  test.each([
+    ['AUTH_SECRET', () => ''],
+    ['DATABASE_URL', () => `${server.databaseUrl.split('?')[0]}_missing`],
+    ['PORT', () => new URL(server.url).port],
+  ])('says in one line to set an unusable %s', async (name, getValue) => {
+    const result = await runToExit(['server/main.ts'], { [name]: getValue() });
+    expect(result).toEqual({ exitCode: 1, stderr: expect.stringMatching(`^.*Set .*${name}.*\n$`) });
+  });
+});
+
+describe('the admin command', () => {
+  test('adds a verifier', async () => {
+    await runToExit(['server/admin.ts', 'add-verifier', 'Staff@Example.com']);
+    const rows = await server.db.query(`SELECT role FROM users WHERE email = 'staff@example.com'`);
+    expect(rows).toEqual([{ role: 'verifier' }]);
+  });
+
+  test('does not turn a customer into a verifier', async () => {
+    const { user } = await createCustomer(server);
+    const result = await runToExit(['server/admin.ts', 'add-verifier', user.email]);
+    expect(result).toEqual({
+      exitCode: 1,
+      stderr: expect.stringContaining('is a customer account'),
+    });
+  });
+
+  test('cancels an accepted order and notifies both parties', async () => {
+    const parties = await createParties(server);
+    const order = await createOrder(parties, { status: 'cutting' });
+    await runToExit(['server/admin.ts', 'cancel-order', String(order.number), 'The shop closed']);
+    for (const party of Object.values(parties)) {
+      const [notification] = await getAllItems(party, '/notifications');
+      expect(notification.body).toBe('Turpai cancelled the order. “The shop closed”');
+    }
+  });
+});
