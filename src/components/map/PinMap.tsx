@@ -1,0 +1,46 @@
+import { useMemo, type ReactElement } from 'react';
+import type { Position } from '../../../domain/geo';
+import { useServices } from '../../context/ServicesContext';
+import { useStyles } from '../../hooks/useStyles';
+import { describePosition } from '../../utils/describePosition';
+import { defineStyles } from '../../utils/theme';
+import { Badge } from '../Badge';
+import { MapFrame } from './MapFrame';
+import { PinMarker } from './PinMarker';
+
+const ZOOM = 14;
+const WALKING_RADIUS_KM = 0.5;
+
+interface PinMapProps {
+  position: Position;
+  areaLabel?: string;
+}
+
+const createStyles = defineStyles(({ radii, spacing }) => ({
+  frame: { height: 208, borderRadius: radii.sm, pointerEvents: 'none' },
+  caption: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+}));
+
+/** A still map of one position. Touches pass through it, so the page scrolls. */
+export function PinMap({ position: { lat, lng }, areaLabel }: PinMapProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const { MapView } = useServices();
+  const camera = useMemo(() => ({ center: { lat, lng }, zoom: ZOOM }), [lat, lng]);
+  const description = describePosition(camera.center);
+  return (
+    <MapFrame accessible role="img" aria-label={`Map pin: ${description}`} style={styles.frame}>
+      {(size) => (
+        <>
+          <MapView
+            size={size}
+            camera={camera}
+            ring={{ center: camera.center, radiusKm: WALKING_RADIUS_KM }}
+            markers={[{ key: 'pin', position: camera.center, view: <PinMarker /> }]}
+            areas={areaLabel ? [{ name: areaLabel, lat, lng }] : []}
+          />
+          <Badge label={description} style={styles.caption} />
+        </>
+      )}
+    </MapFrame>
+  );
+}

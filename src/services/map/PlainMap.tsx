@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, Text, View, type ViewStyle } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useStyles } from '../../hooks/useStyles';
+import { CITIES } from '../../utils/cities';
+import { defineStyles } from '../../utils/theme';
+import { toScreenPoint } from './mapGeometry';
+import { getMarkerBox, layOutLabels, type Box } from './mapLabels';
+import { getScreenRings } from './mapRings';
+import type { MapViewProps } from './mapView';
+import { PlainMapBackground } from './PlainMapBackground';
+import { PlainMapScale } from './PlainMapScale';
+import { useMapGestures } from './useMapGestures';
+
+/** Large enough to centre any marker. */
+const MARKER_FRAME = { width: 100, height: 100 };
+
+const createStyles = defineStyles(({ colors, fonts, radii, spacing, typography }) => ({
+  map: { overflow: 'hidden', backgroundColor: colors.sunken },
+  centered: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  areaName: { ...typography.label, fontSize: typography.tab.fontSize, color: colors.inkFaint },
+  ringDistance: {
+    ...typography.tab,
+    fontFamily: fonts.semibold,
+    overflow: 'hidden',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.sm,
+    color: colors.clay,
+    backgroundColor: colors.surface,
+  },
+  pressed: { opacity: 0.65 },
+}));
+
+function getBoxStyle({ x, y, width, height }: Box): ViewStyle {
+  return { left: x - width / 2, top: y - height / 2, width, height };
+}
+
+/** A map without tiles, which needs neither a key nor a network. */
+export function PlainMap(props: MapViewProps): ReactElement {
+  const { size, markers = [], ring, areas = [] } = props;
+  const styles = useStyles(createStyles);
+  const { moveGesture, tapGesture, liveCamera } = useMapGestures(props);
+
+  const viewport = { camera: liveCamera, size };
+  const rings = ring ? getScreenRings(ring, viewport) : [];
+  const ringLabels = rings.map(({ label }) => label);
+  const markerBoxes = markers.map(({ position }) => getMarkerBox(position, viewport));
+  const areaLabels = layOutLabels([...areas, ...CITIES], [...markerBoxes, ...ringLabels], viewport);
+
+  return (
+    <GestureDetector gesture={moveGesture}>
+      <View collapsable={false} style={[styles.map, size]}>
+        <GestureDetector gesture={tapGesture}>
+          <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill}>
+            <PlainMapBackground viewport={viewport} rings={rings} />
+            {[...ringLabels, ...areaLabels].map((label, index) => (
+              <View key={index} style={[styles.centered, getBoxStyle(label)]}>
+                <Text
+                  numberOfLines={1}
+                  allowFontScaling={false}
+                  style={ringLabels.includes(label) ? styles.ringDistance : styles.areaName}
+                >
+                  {label.text}
+                </Text>
+              </View>
+            ))}
+            <PlainMapScale camera={liveCamera} />
+          </View>
+        </GestureDetector>
+        {markers.map(({ key, position, view, button }) => (
+          <View
+            key={key}
+            style={[
+              styles.centered,
+              getBoxStyle({ ...toScreenPoint(position, viewport), ...MARKER_FRAME }),
+            ]}
+          >
+            {button ? (
+              <Pressable
+                role="button"
+                aria-label={button.label}
+                onPress={button.onPress}
+                style={({ pressed }) => pressed && styles.pressed}
+              >
+                {view}
+              </Pressable>
+            ) : (
+              view
+            )}
+          </View>
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
