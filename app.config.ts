@@ -19,6 +19,7 @@ export default function createAppConfig(): ExpoConfig {
       adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#765A3A' },
       // Cached chats and drafts are private, and stay out of cloud backups.
       allowBackup: false,
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     },
     plugins: [
       'expo-font',

@@ -14,7 +14,8 @@ export function startWebBundler(port: number, { apiUrl, mailboxUrl }: DevUrls): 
       EXPO_PUBLIC_API_URL: apiUrl,
       EXPO_PUBLIC_MAILBOX_URL: mailboxUrl,
     },
-    stdio: ['ignore', 'inherit', 'inherit'],
+    // Expo's standard output repeats the browser's console, which would bury the sign-in codes.
+    stdio: ['ignore', 'ignore', 'inherit'],
   });
 }
 
@@ -30,6 +31,6 @@ async function waitForPage(webUrl: string): Promise<string> {
 export async function waitForFirstBundle(webUrl: string): Promise<void> {
   const bundlePath = /<script src="([^"]+)"/.exec(await waitForPage(webUrl))?.[1];
   const response = await fetch(`${webUrl}${bundlePath}`);
-  await response.arrayBuffer();
-  if (!response.ok) throw new ConfigurationError('The app did not build. See the error above.');
+  const body = await response.text();
+  if (!response.ok) throw new ConfigurationError(`Build failed: ${JSON.parse(body).message}`);
 }

@@ -1,7 +1,11 @@
 import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { Page } from '../../domain/wire';
 import { useLoadState, type LoadOptions, type LoadState } from './useLoadState';
+
+interface CursorPage<Item, Cursor> {
+  items: Item[];
+  nextCursor: Cursor | null;
+}
 
 export interface PagedItems<Item> extends LoadState {
   items: Item[];
@@ -12,21 +16,21 @@ export interface PagedItems<Item> extends LoadState {
 }
 
 /** An item that moves between two requests can arrive on two pages. */
-function getUniqueItems<Item extends { id: string }>(pages: Page<Item>[]): Item[] {
+function getUniqueItems<Item extends { id: string }>(pages: { items: Item[] }[]): Item[] {
   const entries = pages.flatMap((page) => page.items.map((item) => [item.id, item] as const));
   return [...new Map(entries).values()];
 }
 
-/** Loads a list by cursor. `firstPage` exposes whatever the response holds besides its items. */
-export function usePagedList<ListPage extends Page<{ id: string }>>(
+/** Loads a list by cursor. `firstPage` and `lastPage` expose what a page holds besides its items. */
+export function usePagedList<ListPage extends CursorPage<{ id: string }, Cursor>, Cursor = string>(
   queryKey: QueryKey,
-  loadPage: (cursor: string | undefined) => Promise<ListPage>,
+  loadPage: (cursor: Cursor | undefined) => Promise<ListPage>,
   { enabled, keepPrevious }: LoadOptions = {},
-): PagedItems<ListPage['items'][number]> & { firstPage: ListPage | undefined } {
+): PagedItems<ListPage['items'][number]> & Record<'firstPage' | 'lastPage', ListPage | undefined> {
   const query = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => loadPage(pageParam),
-    initialPageParam: undefined as string | undefined,
+    queryFn: ({ pageParam }) => loadPage(pageParam as Cursor | undefined),
+    initialPageParam: undefined as Cursor | undefined,
     getNextPageParam: (page) => page.nextCursor,
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
@@ -45,6 +49,7 @@ export function usePagedList<ListPage extends Page<{ id: string }>>(
     ...useLoadState(queryKey, query),
     items,
     firstPage: pages?.[0],
+    lastPage: pages?.at(-1),
     hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     hasLoadMoreFailed: query.isFetchNextPageError && !query.isFetching,

@@ -4,6 +4,8 @@ import type { Role } from '../../domain/users';
 import { CreditsScreen } from '../screens/account/CreditsScreen';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { EditAccountScreen } from '../screens/account/EditAccountScreen';
+import { MeasurementEditorScreen } from '../screens/measurements/MeasurementEditorScreen';
+import { VerifierShopScreen } from '../screens/verifier/VerifierShopScreen';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -30,8 +32,16 @@ export function SignedInStack({ role }: { role: Role }): ReactElement {
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
       {role !== 'verifier' && <></>}
-      {role === 'customer' && <></>}
-      {role === 'verifier' && <></>}
+      {role === 'customer' && (
+        <>
+          <Stack.Screen name="MeasurementEditor" component={MeasurementEditorScreen} />
+        </>
+      )}
+      {role === 'verifier' && (
+        <>
+          <Stack.Screen name="VerifierShop" component={VerifierShopScreen} />
+        </>
+      )}
     </Stack.Navigator>
   );
 }

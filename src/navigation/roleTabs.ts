@@ -1,6 +1,9 @@
 import type { ComponentType } from 'react';
 import type { Role } from '../../domain/users';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { MeasurementsScreen } from '../screens/measurements/MeasurementsScreen';
+import { ShopSetupScreen } from '../screens/myShop/ShopSetupScreen';
+import { VerifierQueueScreen } from '../screens/verifier/VerifierQueueScreen';
 import type { TabRoutes, TabScreenProps } from './routes';
 
 type TabIconName =
@@ -32,7 +35,21 @@ const ACCOUNT_TAB: TabDefinition = {
 };
 
 export const ROLE_TABS: Record<Role, TabDefinition[]> = {
-  customer: [ACCOUNT_TAB],
-  shop: [ACCOUNT_TAB],
-  verifier: [ACCOUNT_TAB],
+  customer: [
+    { name: 'Measurements', label: 'Measurements', icon: 'body', component: MeasurementsScreen },
+    ACCOUNT_TAB,
+  ],
+  shop: [
+    { name: 'ShopSetup', label: 'Shop', icon: 'storefront', component: ShopSetupScreen },
+    ACCOUNT_TAB,
+  ],
+  verifier: [
+    {
+      name: 'VerifierQueue',
+      label: 'Queue',
+      icon: 'shield-checkmark',
+      component: VerifierQueueScreen,
+    },
+    ACCOUNT_TAB,
+  ],
 };

@@ -22,6 +22,7 @@ const createStyles = defineStyles(({ colors, spacing, radii }) => ({
     backgroundColor: colors.page,
   },
   icon: { width: ICON_SIZE, height: ICON_SIZE, borderRadius: radii.lg },
+  tagline: { alignSelf: 'center', maxWidth: 260 },
 }));
 
 export function WelcomeHeader(): ReactElement {
@@ -41,7 +42,7 @@ export function WelcomeHeader(): ReactElement {
       <AppText role="heading" variant="display" align="center">
         Turpai
       </AppText>
-      <AppText tone="inkSoft" align="center">
+      <AppText tone="inkSoft" align="center" style={styles.tagline}>
         Find a trusted tailor nearby, and follow your order stitch by stitch.
       </AppText>
     </View>

@@ -1,5 +1,10 @@
 import type { AxiosInstance } from 'axios';
 import { createAuthApi, type AuthApi } from './authApi';
+import { createMeasurementsApi, type MeasurementsApi } from './measurementsApi';
+import { createOrdersApi, type OrdersApi } from './ordersApi';
+import { createReviewsApi, type ReviewsApi } from './reviewsApi';
+import { createSearchApi, type SearchApi } from './searchApi';
+import { createShopsApi, type ShopsApi } from './shopsApi';
 import { createUsersApi, type UsersApi } from './usersApi';
 import { createMediaApi, type MediaApi } from './mediaApi';
 import { createMyShopApi, type MyShopApi } from './myShopApi';
@@ -11,6 +16,11 @@ export interface Api {
   verifier: VerifierApi;
   myShop: MyShopApi;
   media: MediaApi;
+  orders: OrdersApi;
+  measurements: MeasurementsApi;
+  search: SearchApi;
+  shops: ShopsApi;
+  reviews: ReviewsApi;
 }
 
 export function createApi(http: AxiosInstance): Api {
@@ -20,5 +30,10 @@ export function createApi(http: AxiosInstance): Api {
     verifier: createVerifierApi(http),
     myShop: createMyShopApi(http),
     media: createMediaApi(http),
+    orders: createOrdersApi(http),
+    measurements: createMeasurementsApi(http),
+    search: createSearchApi(http),
+    shops: createShopsApi(http),
+    reviews: createReviewsApi(http),
   };
 }

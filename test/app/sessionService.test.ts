@@ -1,0 +1,31 @@
+import { expect, test } from 'vitest';
+import { createSessionService } from '../../src/services/session/sessionService';
+import { createMemorySessionStorage } from '../support/memoryStorage';
+
+const SESSION = { accessToken: 'token', user: { id: 'user-1', displayName: 'Sana' } };
+
+async function restoreService(storage) {
+  const service = createSessionService(storage);
+  await service.restoreSession();
+  return service;
+}
+
+test('an updated user survives a restart', async () => {
+  const storage = createMemorySessionStorage(SESSION);
+  const user = { id: 'user-1', displayName: 'Sana Mir' };
+  await (await restoreService(storage)).updateUser(user);
+  expect((await restoreService(storage)).getSession()).toEqual({ accessToken: 'token', user });
+});
+
+test('a late response for another account does not replace the user', async () => {
+  const service = await restoreService(createMemorySessionStorage(SESSION));
+  await service.updateUser({ id: 'user-2', displayName: 'Hamza' });
+  expect(service.getSession()).toEqual(SESSION);
+});
+
+test('unreadable storage starts the app signed out', async () => {
+  const service = await restoreService({
+    readSession: () => Promise.reject(new Error('Could not decrypt the value.')),
+  });
+  expect(service.getSession()).toBeNull();
+});
