@@ -1,4 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Linking } from 'react-native';
+import { createLocationService } from '../../src/services/location/locationService';
+import { PlainMap } from '../../src/services/map/PlainMap';
 import { createDeviceNetwork } from '../../src/services/network/deviceNetwork';
 import { createPhotoService } from '../../src/services/photos/photoService';
 import { addServerClients } from '../../src/services/serverClients';
@@ -7,6 +10,7 @@ import { createSessionService } from '../../src/services/session/sessionService'
 import { createStorageService } from '../../src/services/storage/storageService';
 import { showToast } from '../../src/utils/toast';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import { browserLocationPlatform } from './browserLocationPlatform';
 import { browserPhotoPlatform } from './browserPhotoPlatform';
 import { tabSessionStorage } from './tabStorage';
 
@@ -24,8 +28,11 @@ export function createBrowserServices(apiUrl: string): Services {
     session: createSessionService(tabSessionStorage),
     storage: createStorageService(AsyncStorage),
     network: createDeviceNetwork(apiUrl),
+    location: createLocationService(browserLocationPlatform),
     photos: createPhotoService(browserPhotoPlatform),
     openSettings: showSettingsPrompt,
+    openUrl: (url) => Linking.openURL(url),
+    MapView: PlainMap,
     DateTimeInput: BrowserDateTimeInput,
   });
 }

@@ -1,10 +1,15 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useUserRefresh } from '../hooks/useUserRefresh';
+import { DiscoverProvider } from './DiscoverContext';
 
 /** State and subscriptions that last as long as one account is signed in. */
 export function SignedInProviders({ children }: PropsWithChildren): ReactElement {
   useUserRefresh();
   // Sheets render in this provider, so it is the innermost one.
-  return <BottomSheetModalProvider>{children}</BottomSheetModalProvider>;
+  return (
+    <DiscoverProvider>
+      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+    </DiscoverProvider>
+  );
 }

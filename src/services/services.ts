@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { Api } from './api/api';
 import type { DateTimeInputProps } from './dateTime/dateTimeInput';
+import type { LocationService } from './location/locationService';
+import type { MapViewProps } from './map/mapView';
 import type { NetworkService } from './network/networkService';
 import type { PhotoService } from './photos/photoService';
 import type { SessionService } from './session/sessionService';
@@ -14,8 +16,12 @@ export interface Services {
   session: SessionService;
   storage: StorageService;
   network: NetworkService;
+  location: LocationService;
   photos: PhotoService;
   /** Opens the app's page in the system settings. */
   openSettings: () => Promise<void>;
+  /** Hands `url` to another app, such as the dialler. */
+  openUrl: (url: string) => Promise<void>;
+  MapView: ComponentType<MapViewProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
 }
