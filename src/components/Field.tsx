@@ -20,6 +20,15 @@ const createStyles = defineStyles(({ spacing }) => ({
   label: { flexShrink: 1 },
 }));
 
+export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  if (!message) return null;
+  return (
+    <AppText role="alert" aria-live="polite" variant="caption" tone="critical">
+      {message}
+    </AppText>
+  );
+}
+
 /** The label, counter, hint and error around any form control. */
 export function Field({ label, counter, hint, error, style, children }: FieldProps): ReactElement {
   const styles = useStyles(createStyles);
@@ -36,11 +45,7 @@ export function Field({ label, counter, hint, error, style, children }: FieldPro
         ) : null}
       </View>
       {children}
-      {error ? (
-        <AppText role="alert" aria-live="polite" variant="caption" tone="critical">
-          {error}
-        </AppText>
-      ) : null}
+      <FieldError message={error} />
       {hint && !error ? (
         <AppText variant="caption" tone="inkFaint">
           {hint}

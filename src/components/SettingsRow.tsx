@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useStyles } from '../hooks/useStyles';
-import { useTheme } from '../hooks/useTheme';
 import { defineStyles, type Tone } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
+
+const THUMB_SIZE = 22;
+const THUMB_TRAVEL = 20;
+const THUMB_TRANSITION = { transitionProperty: 'transform', transitionDuration: 150 } as const;
 
 interface RowLabelProps {
   label: string;
@@ -25,7 +29,7 @@ interface SwitchRowProps extends RowLabelProps {
   disabled?: boolean;
 }
 
-const createStyles = defineStyles(({ spacing, sizes }) => ({
+const createStyles = defineStyles(({ colors, spacing, radii, sizes }) => ({
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
@@ -33,6 +37,20 @@ const createStyles = defineStyles(({ spacing, sizes }) => ({
     gap: spacing.md,
   },
   text: { flex: 1 },
+  track: {
+    padding: spacing.xs,
+    paddingRight: spacing.xs + THUMB_TRAVEL,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
+  checkedTrack: { backgroundColor: colors.good },
+  disabled: { opacity: 0.45 },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
 }));
 
 function RowLabel({ label, hint, icon, tone }: RowLabelProps): ReactElement {
@@ -71,20 +89,26 @@ export function SwitchRow({
   ...labelProps
 }: SwitchRowProps): ReactElement {
   const styles = useStyles(createStyles);
-  const { colors, spacing } = useTheme();
   return (
-    <View style={styles.row}>
+    <Touchable
+      role="switch"
+      aria-label={labelProps.label}
+      accessibilityHint={labelProps.hint}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
       <RowLabel {...labelProps} />
-      <Switch
-        aria-label={labelProps.label}
-        value={value}
-        onValueChange={onChange}
-        disabled={disabled}
-        hitSlop={spacing.md}
-        trackColor={{ false: colors.outline, true: colors.brand }}
-        thumbColor={colors.surface}
-        ios_backgroundColor={colors.outline}
-      />
-    </View>
+      <View style={[styles.track, value && styles.checkedTrack, disabled && styles.disabled]}>
+        <Animated.View
+          style={[
+            styles.thumb,
+            THUMB_TRANSITION,
+            { transform: [{ translateX: value ? THUMB_TRAVEL : 0 }] },
+          ]}
+        />
+      </View>
+    </Touchable>
   );
 }

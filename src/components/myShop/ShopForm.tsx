@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useQueryClient } from '@tanstack/react-query';
+import dayjs from 'dayjs';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useForm, type FieldErrors } from 'react-hook-form';
+import type { ShopProfile } from '../../../domain/shops';
+import { isAwaitingReview, type ManagedShop } from '../../../domain/verification';
+import { useServices } from '../../context/ServicesContext';
+import { useAction } from '../../hooks/useAction';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { getLocalUris } from '../../utils/draftPhoto';
+import { showToast } from '../../utils/toast';
+import { Banner } from '../Banner';
+import { BottomBar } from '../BottomBar';
+import { Button } from '../Button';
+import { FormLayout } from '../FormLayout';
+import { AboutFields, LocationFields, ScheduleFields } from './ShopFields';
+import { getShopFormValues, shopFormSchema, type ShopFormValues } from './shopFormValues';
+import { VerificationBanner } from './VerificationBanner';
+
+export const MY_SHOP_KEY = ['myShop', 'profile'];
+
+/** The form is long, so the invalid field may be off screen. */
+function showFirstError(errors: FieldErrors<ShopFormValues>): void {
+  // Errors in the hours are nested by day, and have no message at this level.
+  const message = Object.values(errors)[0]?.message ?? 'Check the break in your hours.';
+  showToast('Not saved yet', { type: 'error', detail: message });
+}
+
+export function ShopForm({ shop }: { shop: ManagedShop | null }): ReactElement {
+  const { api, photos, session } = useServices();
+  const queryClient = useQueryClient();
+  const user = useCurrentUser();
+  const isOffline = useIsOffline();
+  const {
+    control,
+    handleSubmit,
+    reset,
+    getValues,
+    formState: { isDirty },
+  } = useForm<ShopFormValues, unknown, ShopProfile>({
+    resolver: zodResolver(shopFormSchema),
+    defaultValues: getShopFormValues(shop),
+  });
+
+  const adoptServerProfile = useEffectEvent((latest: ManagedShop | null) => {
+    if (!isDirty) reset(getShopFormValues(latest));
+  });
+  useEffect(() => adoptServerProfile(shop), [shop]);
+
+  const save = useAction(api.myShop.saveProfile, {
+    invalidates: [['myShop'], ['shops']],
+    async onSuccess(saved) {
+      const localUris = getLocalUris(getValues('photoUrls'));
+      reset(getShopFormValues(saved));
+      queryClient.setQueryData(MY_SHOP_KEY, saved);
+      showToast(isAwaitingReview(saved) ? 'Saved and sent for verification' : 'Saved');
+      await session.updateUser({ ...user, shopId: saved.id });
+      await Promise.all(localUris.map(photos.deletePhoto));
+    },
+  });
+
+  const isSubmitted = shop?.verification === 'verified' || shop?.verification === 'pending';
+  const footer = (
+    <BottomBar>
+      <Button
+        label={isSubmitted ? 'Save changes' : 'Submit for verification'}
+        busy={save.isPending}
+        disabled={isOffline || (isSubmitted && !isDirty)}
+        onPress={handleSubmit(save.run, showFirstError)}
+      />
+    </BottomBar>
+  );
+
+  return (
+    <FormLayout footer={footer}>
+      {shop ? (
+        <VerificationBanner shop={shop} />
+      ) : (
+        <Banner
+          tone="brand"
+          icon="shield-checkmark-outline"
+          message="We check every shop. Once yours is approved, customers nearby can find and book you."
+        />
+      )}
+      <AboutFields control={control} />
+      <LocationFields control={control} />
+      <ScheduleFields control={control} today={dayjs().format('YYYY-MM-DD')} />
+    </FormLayout>
+  );
+}

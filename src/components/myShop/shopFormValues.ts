@@ -1,0 +1,29 @@
+import type { DefaultValues } from 'react-hook-form';
+import type { z } from 'zod';
+import { createWeeklyHours, type DayHours } from '../../../domain/hours';
+import { shopProfileSchema } from '../../../domain/shops';
+import type { ManagedShop } from '../../../domain/verification';
+import { toDraftPhotos, uploadedPathsSchema } from '../../utils/draftPhoto';
+
+export const DEFAULT_DAY_HOURS: DayHours = { open: '11:00', close: '21:00' };
+
+export const shopFormSchema = shopProfileSchema.extend({ photoUrls: uploadedPathsSchema });
+export type ShopFormValues = z.input<typeof shopFormSchema>;
+
+/** The owner edits what they last submitted, which includes a change that awaits approval. */
+export function getShopFormValues(shop: ManagedShop | null): DefaultValues<ShopFormValues> {
+  const profile = shop && { ...shop, ...shop.pendingChange };
+  return {
+    name: profile?.name ?? '',
+    type: profile?.type ?? 'tailor',
+    categories: profile?.categories ?? [],
+    description: profile?.description ?? '',
+    photoUrls: toDraftPhotos(profile?.photoUrls ?? []),
+    lat: profile?.lat,
+    lng: profile?.lng,
+    areaLabel: profile?.areaLabel ?? '',
+    hours: profile?.hours ?? createWeeklyHours(DEFAULT_DAY_HOURS),
+    displayPhone: profile?.displayPhone ?? '',
+    bookedUntil: profile?.bookedUntil ?? null,
+  };
+}

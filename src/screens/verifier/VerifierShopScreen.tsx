@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { Banner } from '../../components/Banner';
+import { DetailHeader } from '../../components/DetailHeader';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { PullToRefresh } from '../../components/PullToRefresh';
+import { ResourceView } from '../../components/ResourceView';
+import { Screen, ScreenBody } from '../../components/Screen';
+import { ChangesCard } from '../../components/verifier/ChangesCard';
+import { DecisionBar } from '../../components/verifier/DecisionBar';
+import { QueueCard } from '../../components/verifier/QueueCard';
+import { SubmittedProfile } from '../../components/verifier/SubmittedProfile';
+import { useServices } from '../../context/ServicesContext';
+import { useResource } from '../../hooks/useResource';
+import type { StackScreenProps } from '../../navigation/routes';
+
+export function VerifierShopScreen({
+  navigation,
+  route,
+}: StackScreenProps<'VerifierShop'>): ReactElement {
+  const { shopId } = route.params;
+  const { api } = useServices();
+  const resource = useResource(['verifier', 'shop', shopId], () => api.verifier.getShop(shopId));
+  return (
+    <Screen>
+      <DetailHeader title="Check shop" />
+      <OfflineBanner detail="You can decide when you’re back." />
+      <ResourceView resource={resource}>
+        {(shop) => (
+          <>
+            <ScreenBody
+              refreshControl={
+                <PullToRefresh refreshing={resource.isRefreshing} onRefresh={resource.refresh} />
+              }
+            >
+              <QueueCard shop={shop} />
+              {shop.rejectReason && (
+                <Banner tone="critical" title="Reason given" message={shop.rejectReason} />
+              )}
+              {shop.pendingChange && <ChangesCard approved={shop} edited={shop.pendingChange} />}
+              <SubmittedProfile shop={shop} />
+            </ScreenBody>
+            <DecisionBar shop={shop} onDecided={navigation.goBack} />
+          </>
+        )}
+      </ResourceView>
+    </Screen>
+  );
+}
