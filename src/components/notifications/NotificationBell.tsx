@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNotificationSummary } from '../../hooks/useNotificationSummary';
+import { IconButton } from '../IconButton';
+
+export function NotificationBell(): ReactElement {
+  const navigation = useAppNavigation();
+  const { unreadCount } = useNotificationSummary();
+  return (
+    <IconButton
+      icon="notifications-outline"
+      label={unreadCount > 0 ? `Notifications, ${unreadCount} unread` : 'Notifications'}
+      variant="plain"
+      badgeCount={unreadCount}
+      onPress={() => navigation.navigate('Notifications')}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { AxiosInstance } from 'axios';
+import type { Message, MessagesQuery, Thread, ThreadPage } from '../../../domain/chat';
+import type { Page, PageQuery } from '../../../domain/wire';
+import { ApiError } from './http';
+
+export interface ThreadsApi {
+  listThreads(query: PageQuery): Promise<ThreadPage>;
+  /** Resolves to null until the first message has created the thread. */
+  findThread(threadId: string): Promise<Thread | null>;
+  listMessages(threadId: string, query: MessagesQuery): Promise<Page<Message>>;
+  setBlocked(threadId: string, isBlocked: boolean): Promise<void>;
+}
+
+export function createThreadsApi(http: AxiosInstance): ThreadsApi {
+  return {
+    listThreads: async (params) => (await http.get('/threads', { params })).data,
+    async findThread(threadId) {
+      try {
+        return (await http.get(`/threads/${threadId}`)).data;
+      } catch (error) {
+        if (error instanceof ApiError && error.status === 404) return null;
+        throw error;
+      }
+    },
+    listMessages: async (threadId, params) =>
+      (await http.get(`/threads/${threadId}/messages`, { params })).data,
+    async setBlocked(threadId, isBlocked) {
+      await http.request({
+        method: isBlocked ? 'PUT' : 'DELETE',
+        url: `/threads/${threadId}/block`,
+      });
+    },
+  };
+}
