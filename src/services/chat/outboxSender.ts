@@ -6,7 +6,7 @@ import type { ChatContext } from './chatContext';
 import type { QueuedMessage } from './chatState';
 import type { Outbox } from './outbox';
 import { uploadQueuedPhoto } from './photoUpload';
-import { requestAck, type OutgoingMessageEvent } from './requestAck';
+import { createSentMessage, requestAck, type OutgoingMessageEvent } from './requestAck';
 
 type Refusal = Extract<ServerEvent, { type: 'error' }>;
 
@@ -46,18 +46,7 @@ export function createOutboxSender(
   async function sendEvent(event: OutgoingMessageEvent): Promise<Refusal | null> {
     const reply = await requestAck(socket, event, timing.replyTimeoutMs);
     if (reply?.type !== 'ack') return reply;
-    onSent({
-      id: reply.id,
-      threadId: event.threadId,
-      seq: reply.seq,
-      clientId: event.clientId,
-      senderId: userId,
-      type: event.kind,
-      text: event.kind === 'text' ? event.text : null,
-      imageUrl: event.kind === 'image' ? event.imageUrl : null,
-      orderId: event.orderId ?? null,
-      sentAt: reply.sentAt,
-    });
+    onSent(createSentMessage(userId, event, reply));
     return null;
   }
 

@@ -1,3 +1,4 @@
+import type { Message } from '../../../domain/chat';
 import type { ClientEvent, ServerEvent } from '../../../domain/socketEvents';
 import type { SocketConnection } from '../socket/socketConnection';
 
@@ -27,4 +28,24 @@ export function requestAck(
 
     socket.send(message);
   });
+}
+
+/** The message as the server stored it, from the event sent and its ack. */
+export function createSentMessage(
+  senderId: string,
+  event: OutgoingMessageEvent,
+  { id, seq, sentAt }: Pick<Message, 'id' | 'seq' | 'sentAt'>,
+): Message {
+  return {
+    id,
+    seq,
+    sentAt,
+    senderId,
+    threadId: event.threadId,
+    clientId: event.clientId,
+    type: event.kind,
+    text: event.kind === 'text' ? event.text : null,
+    imageUrl: event.kind === 'image' ? event.imageUrl : null,
+    orderId: event.orderId ?? null,
+  };
 }
