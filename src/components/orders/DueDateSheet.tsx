@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { LIMITS } from '../../../domain/limits';
+import { dueDateChangeSchema, type Order } from '../../../domain/orders';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { formatWeekdayDate } from '../../utils/formatDate';
+import { Button } from '../Button';
+import { DateField } from '../DateField';
+import { FormTextField } from '../FormTextField';
+import { OfflineBanner } from '../OfflineBanner';
+import { Sheet } from '../Sheet';
+import { createPastDateCheck, getShopToday } from './shopDates';
+import { useOrderChange } from './useOrderChange';
+
+export function DueDateSheet({
+  order,
+  onClose,
+}: {
+  order: Order;
+  onClose: () => void;
+}): ReactElement {
+  const isOffline = useIsOffline();
+  const change = useOrderChange(order.id, onClose);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(
+      dueDateChangeSchema.pick({ note: true }).extend({
+        dueDate: dueDateChangeSchema.shape.dueDate.superRefine(createPastDateCheck(order)),
+      }),
+    ),
+    defaultValues: { dueDate: '', note: '' },
+  });
+  return (
+    <Sheet visible title="Move due date" isDirty={formState.isDirty} onClose={onClose}>
+      <Controller
+        control={control}
+        name="dueDate"
+        render={({ field, fieldState }) => (
+          <DateField
+            label="New due date"
+            value={field.value || null}
+            minimumDate={getShopToday(order)}
+            hint={
+              order.dueDate
+                ? `It is now due on ${formatWeekdayDate(order.dueDate)}.`
+                : 'It has no due date yet.'
+            }
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="note"
+        label="Reason"
+        hint="The customer reads this."
+        maxLength={LIMITS.noteLength}
+        multiline
+      />
+      <OfflineBanner detail="You can send this when you’re back." />
+      <Button
+        label="Save new date"
+        busy={change.isPending}
+        disabled={isOffline}
+        onPress={handleSubmit((fields) => change.run({ ...fields, version: order.version }))}
+      />
+    </Sheet>
+  );
+}

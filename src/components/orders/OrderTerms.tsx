@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import type { OrderParty } from '../../../domain/orderMoves';
+import type { Order } from '../../../domain/orders';
+import { formatRupees } from '../../../domain/orderText';
+import { formatDate } from '../../utils/formatDate';
+import { StatRow, type Stat } from '../StatRow';
+import { DELIVERY_LABELS } from './orderDescriptions';
+
+function getDateStat({ dueDate, wantedBy }: Order): Stat {
+  if (dueDate) return { value: formatDate(dueDate), label: 'due date' };
+  if (wantedBy) return { value: formatDate(wantedBy), label: 'wanted by' };
+  return { value: 'Not set', label: 'due date' };
+}
+
+export function OrderTerms({ order, party }: { order: Order; party: OrderParty }): ReactElement {
+  const { quotePkr, delivery, fabricSource } = order;
+  return (
+    <StatRow
+      stats={[
+        { value: quotePkr === null ? 'No quote' : formatRupees(quotePkr), label: 'price' },
+        getDateStat(order),
+        {
+          value: DELIVERY_LABELS[delivery],
+          label: fabricSource === party ? 'your fabric' : `${fabricSource}’s fabric`,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,118 @@
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useDebounce } from 'use-debounce';
+import {
+  ACTIVE_STATUSES,
+  canMoveDueDate,
+  getAllowedMoves,
+  type OrderMove,
+  type OrderParty,
+} from '../../../domain/orderMoves';
+import type { Order } from '../../../domain/orders';
+import { canReviewOrder } from '../../../domain/reviews';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import type { Button } from '../Button';
+import { DueDateSheet } from './DueDateSheet';
+import { MoveDialog } from './MoveDialog';
+import { MoveSheet } from './MoveSheet';
+import { ACTION_LABELS, isDestructiveMove } from './moveText';
+import { useOrderChange } from './useOrderChange';
+
+/** No move can be undone, so a tap aimed at the previous version must not land on the new one. */
+const COOLDOWN_MS = 1000;
+
+export type OrderButton = ComponentProps<typeof Button>;
+
+interface OrderButtons {
+  mainButton: OrderButton | undefined;
+  otherButtons: OrderButton[];
+  /** The open sheet or dialog. Render this anywhere in the screen. */
+  prompt?: ReactNode;
+}
+
+function isOneTapMove({ action, to }: OrderMove): boolean {
+  return action === 'accept' || (action === 'advance' && to !== 'delivered');
+}
+
+function useActiveOrderButtons(order: Order, party: OrderParty): OrderButtons {
+  const isOffline = useIsOffline();
+  const change = useOrderChange(order.id);
+  const [settledVersion] = useDebounce(order.version, COOLDOWN_MS);
+  const [promptTarget, setPromptTarget] = useState<OrderMove | 'due_date' | null>(null);
+  const disabled = isOffline || change.isPending || settledVersion !== order.version;
+  const moves = getAllowedMoves(order, party);
+
+  function createMoveButton(move: OrderMove): OrderButton {
+    return {
+      label: ACTION_LABELS[move.action],
+      disabled,
+      ...(isDestructiveMove(move) && { variant: 'dangerSecondary' }),
+      onPress: () =>
+        isOneTapMove(move)
+          ? change.run({ status: move.to, version: order.version })
+          : setPromptTarget(move),
+    };
+  }
+
+  function renderPrompt(): ReactNode {
+    const promptProps = { order, onClose: () => setPromptTarget(null) };
+    if (promptTarget === 'due_date') return <DueDateSheet {...promptProps} />;
+    if (promptTarget === null || !moves.includes(promptTarget)) return null;
+    return party === 'shop' ? (
+      <MoveSheet move={promptTarget} {...promptProps} />
+    ) : (
+      <MoveDialog move={promptTarget} onConfirm={change.run} {...promptProps} />
+    );
+  }
+
+  const mainMove = moves.find((move) => !isDestructiveMove(move));
+  const otherButtons: OrderButton[] = [];
+  if (mainMove?.action === 'advance' && isOneTapMove(mainMove)) {
+    otherButtons.push({
+      label: 'Advance with note',
+      disabled,
+      onPress: () => setPromptTarget(mainMove),
+    });
+  }
+  if (canMoveDueDate(order, party)) {
+    otherButtons.push({
+      label: 'Move due date',
+      disabled,
+      onPress: () => setPromptTarget('due_date'),
+    });
+  }
+  otherButtons.push(...moves.filter((move) => move !== mainMove).map(createMoveButton));
+
+  return {
+    mainButton: mainMove && { ...createMoveButton(mainMove), busy: change.isPending },
+    otherButtons,
+    prompt: renderPrompt(),
+  };
+}
+
+function usePastOrderButtons(order: Order): OrderButtons {
+  const { id, shopId, reviewId } = order;
+  const navigation = useAppNavigation();
+  const orderAgain: OrderButton = {
+    label: 'Order again',
+    icon: 'repeat',
+    onPress: () => navigation.navigate('BookOrder', { shopId, fromOrderId: id }),
+  };
+  const review: OrderButton = {
+    label: reviewId ? 'Edit review' : 'Review',
+    icon: 'star-outline',
+    onPress: () => navigation.navigate('WriteReview', { orderId: id }),
+  };
+  return canReviewOrder(order)
+    ? { mainButton: review, otherButtons: [orderAgain] }
+    : { mainButton: orderAgain, otherButtons: [] };
+}
+
+/** What `party` can do with `order`. Every status change comes from the domain's table of moves. */
+export function useOrderButtons(order: Order, party: OrderParty): OrderButtons {
+  const activeButtons = useActiveOrderButtons(order, party);
+  const pastButtons = usePastOrderButtons(order);
+  return party === 'customer' && !ACTIVE_STATUSES.includes(order.status)
+    ? pastButtons
+    : activeButtons;
+}

@@ -1,0 +1,100 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useDebounce } from 'use-debounce';
+import type { OrderGroup, OrderSummary } from '../../../domain/orders';
+import { STATUS_LABELS } from '../../../domain/orderText';
+import { Banner } from '../../components/Banner';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { InboxEmptyState } from '../../components/orders/InboxEmptyState';
+import { OrderRow } from '../../components/orders/OrderRow';
+import { OrdersHeader } from '../../components/orders/OrdersHeader';
+import {
+  getFilterGroup,
+  getSectionHeading,
+  isTileFilter,
+  parseFilter,
+} from '../../components/orders/workboard';
+import { WorkboardTiles } from '../../components/orders/WorkboardTiles';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { SectionLabel } from '../../components/SectionLabel';
+import { useOrderList } from '../../hooks/useOrderList';
+import type { TabScreenProps } from '../../navigation/routes';
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+export function OrderInboxScreen({
+  route,
+  navigation,
+}: TabScreenProps<'OrderInbox'>): ReactElement {
+  const [selectedGroup, setSelectedGroup] = useState<OrderGroup>('active');
+  const [searchText, setSearchText] = useState('');
+  const [q] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const filter = parseFilter(route.params?.filter);
+  const group = filter ? getFilterGroup(filter) : selectedGroup;
+  const list = useOrderList({ group, filter, q });
+
+  function selectGroup(nextGroup: OrderGroup): void {
+    setSelectedGroup(nextGroup);
+    navigation.setParams({ filter: undefined });
+  }
+
+  function renderFilters(): ReactNode {
+    if (filter && !isTileFilter(filter)) {
+      return (
+        <Banner
+          tone="brand"
+          icon="funnel-outline"
+          message={`Showing only: ${STATUS_LABELS[filter]}`}
+          action={{ label: 'Show all', onPress: () => selectGroup(group) }}
+        />
+      );
+    }
+    if (group === 'past') return null;
+    return (
+      <WorkboardTiles
+        counts={list.counts}
+        filter={filter}
+        onChange={(tile) => (tile ? navigation.setParams({ filter: tile }) : selectGroup(group))}
+      />
+    );
+  }
+
+  function renderOrder(order: OrderSummary, index: number): ReactElement {
+    const heading = group === 'active' && getSectionHeading(order, list.items[index - 1]);
+    return (
+      <>
+        {heading ? <SectionLabel>{heading}</SectionLabel> : null}
+        <OrderRow order={order} party="shop" />
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <OrdersHeader group={group} activeCount={list.counts?.active} onSelectGroup={selectGroup}>
+        <SearchField
+          placeholder="Order number or customer"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </OrdersHeader>
+      <OfflineBanner />
+      <PagedList
+        // A new key starts another selection of orders at the top.
+        key={[group, filter, q].join()}
+        list={list}
+        header={renderFilters()}
+        renderItem={renderOrder}
+        empty={
+          <InboxEmptyState
+            group={group}
+            filter={filter}
+            isSearching={q !== ''}
+            onSelectGroup={selectGroup}
+          />
+        }
+      />
+    </Screen>
+  );
+}
