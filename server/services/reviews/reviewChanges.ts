@@ -1,5 +1,4 @@
 import {
-  ALREADY_REVIEWED_CODE,
   canReviewOrder,
   type ModeratedReview,
   type NewReview,
@@ -98,7 +97,7 @@ export async function createReview(
     const changes = { ...content, editedAt: now.toISOString(), deletedAt: null };
     review = await updateReviewAndScores(context, review, changes);
   } else {
-    throw new Refusal(409, ALREADY_REVIEWED_CODE, 'You have already reviewed this order.');
+    throw new Refusal(409, 'already_reviewed', 'You have already reviewed this order.');
   }
   if (review.isVisible) await notifyShopOfReview(tx, order, review.stars, now);
   return getOwnReview(tx, userId, review.id);

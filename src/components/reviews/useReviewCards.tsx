@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import type { Review } from '../../../domain/reviews';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { Button } from '../Button';
+import { ReplySheet } from './ReplySheet';
+import { ReportDialog } from './ReportDialog';
+import { ReviewCard } from './ReviewCard';
+
+interface ReviewCards {
+  renderReview: (review: Review) => ReactElement;
+  /** Render this outside the list, whose rows are recycled and cannot hold state. */
+  overlays: ReactElement;
+}
+
+/** Review cards that anyone can report, and that the shop's owner can answer. */
+export function useReviewCards(): ReviewCards {
+  const user = useCurrentUser();
+  const [reviewToReport, setReviewToReport] = useState<Review | null>(null);
+  const [reviewToAnswer, setReviewToAnswer] = useState<Review | null>(null);
+
+  return {
+    renderReview: (review) => (
+      <ReviewCard review={review} onReport={() => setReviewToReport(review)}>
+        {review.shopId === user.shopId && (
+          <Button
+            label={review.reply ? 'Edit answer' : 'Answer'}
+            icon={review.reply ? 'create-outline' : 'arrow-undo-outline'}
+            variant="secondary"
+            compact
+            onPress={() => setReviewToAnswer(review)}
+          />
+        )}
+      </ReviewCard>
+    ),
+    overlays: (
+      <>
+        {reviewToReport && (
+          <ReportDialog reviewId={reviewToReport.id} onClose={() => setReviewToReport(null)} />
+        )}
+        {reviewToAnswer && (
+          <ReplySheet review={reviewToAnswer} onClose={() => setReviewToAnswer(null)} />
+        )}
+      </>
+    ),
+  };
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { getLocalWeekday, type Weekday } from '../../../domain/hours';
+import type { ShopCard } from '../../../domain/shops';
+import { useStyles } from '../../hooks/useStyles';
+import { formatDayHours, formatTimeRange } from '../../utils/formatHours';
+import { WEEKDAY_LABELS } from '../../utils/labels';
+import { defineStyles } from '../../utils/theme';
+import { AppText, TextSpan } from '../AppText';
+import { Card, CardHeader } from '../Card';
+
+const WEEKDAYS_FROM_MONDAY: Weekday[] = [1, 2, 3, 4, 5, 6, 0];
+
+interface HoursCardProps {
+  shop: Pick<ShopCard, 'hours' | 'utcOffsetMinutes'>;
+}
+
+const createStyles = defineStyles(({ colors, spacing, radii }) => ({
+  week: { marginHorizontal: -spacing.sm, marginVertical: -spacing.xs },
+  day: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs + 2,
+    borderRadius: radii.sm,
+  },
+  today: { backgroundColor: colors.brandWash },
+  times: { flex: 1 },
+}));
+
+export function HoursCard({ shop }: HoursCardProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const today = getLocalWeekday(new Date(), shop.utcOffsetMinutes);
+
+  function renderDay(weekday: Weekday): ReactElement {
+    const day = shop.hours[weekday];
+    const isToday = weekday === today;
+    const weight = isToday ? 'semibold' : 'regular';
+    return (
+      <View key={weekday} accessible style={[styles.day, isToday && styles.today]}>
+        <AppText variant="small" weight={weight}>
+          {WEEKDAY_LABELS[weekday]}
+          {isToday && <TextSpan tone="brand"> · Today</TextSpan>}
+        </AppText>
+        <View style={styles.times}>
+          <AppText variant="small" weight={weight} tone={day ? 'ink' : 'inkFaint'} align="right">
+            {formatDayHours(day)}
+          </AppText>
+          {day?.break && (
+            <AppText variant="footnote" tone="inkSoft" align="right">
+              Break {formatTimeRange(day.break.from, day.break.to)}
+            </AppText>
+          )}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <Card>
+      <CardHeader icon="time-outline" title="Hours" />
+      <View style={styles.week}>{WEEKDAYS_FROM_MONDAY.map(renderDay)}</View>
+    </Card>
+  );
+}
