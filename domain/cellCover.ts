@@ -87,8 +87,8 @@ export function getNearestFirstCover(area: SearchArea): string[] {
 }
 
 /**
- * What is left of a nearest-first cover after a page that ended at `lastShop`, starting with the
- * cell that contains it. That cell is split, so that a dense one need not be read to its end.
+ * What is left of a nearest-first cover after a page that ended at `lastShop`. The cell that
+ * contains it is split, so that a dense one need not be read to its end.
  */
 export function getUnfinishedCells(
   area: SearchArea,
@@ -97,13 +97,15 @@ export function getUnfinishedCells(
 ): string[] {
   const lastGeohash = encodeGeohash(lastShop);
   const containsLastShop = (cell: string): boolean => lastGeohash.startsWith(cell);
-  const removeFinishedCells = (cover: string[]): string[] =>
-    cover.slice(cover.findIndex(containsLastShop));
-  // Children come in geohash order, which is also the order of the shops within a cell.
-  const unfinished = removeFinishedCells(
-    splitCells(area, removeFinishedCells(cells), containsLastShop),
-  );
-  return [...unfinished.slice(0, 1), ...sortByNearestEdge(area, unfinished.slice(1))];
+  const remaining = cells.slice(cells.findIndex(containsLastShop));
+  const [currentCell = ''] = remaining;
+  // Within a cell, shops come in geohash order.
+  const isUnread = (cell: string): boolean => !cell.startsWith(currentCell) || cell > lastGeohash;
+  const refined = splitCells(area, remaining, containsLastShop);
+  return [
+    ...refined.filter(containsLastShop),
+    ...sortByNearestEdge(area, refined.filter(isUnread)),
+  ];
 }
 
 /** A few cells of one length that cover `area`, for a search that ranks across all of them. */

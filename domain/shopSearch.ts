@@ -25,7 +25,7 @@ export type ShopSort = z.output<typeof shopSortSchema>;
 
 /**
  * A cursor holds the sort key of the last shop and nothing about `cells`, so the next page may
- * name other cells. Without `sort`, one of them must contain that shop.
+ * name other cells. Without `sort`, it resumes in the cell of that shop, or else in the first.
  */
 export const shopSearchQuerySchema = pageQuerySchema.extend({
   cells: cellListSchema,

@@ -1,4 +1,5 @@
 import { createSearchArea, getRankedCover, tightenCover } from '../../../domain/cellCover';
+import { TRENDING_SHOP_COUNT } from '../../../domain/ranking';
 import type { ShopSort } from '../../../domain/shopSearch';
 import type { SearchApi } from '../api/searchApi';
 import {
@@ -23,7 +24,7 @@ const TOP_RATED_PAGE_SIZES: PageSizes = {
   nextRequestLimit: 150,
 };
 const TRENDING_PAGE_SIZES: PageSizes = {
-  minItemCount: 10,
+  minItemCount: TRENDING_SHOP_COUNT,
   firstRequestLimit: 20,
   nextRequestLimit: 60,
 };
@@ -75,5 +76,5 @@ export async function searchTrending(
 ): Promise<NearbyShop[]> {
   const criteria = { origin, radiusKm, category };
   const page = await searchRanked(api, 'trending', criteria, { pageSizes: TRENDING_PAGE_SIZES });
-  return page.items.slice(0, TRENDING_PAGE_SIZES.minItemCount);
+  return page.items.slice(0, TRENDING_SHOP_COUNT);
 }
