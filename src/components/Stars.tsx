@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { STAR_VALUES } from '../../domain/reviews';
 import { useStyles } from '../hooks/useStyles';
 import { defineStyles } from '../utils/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-
-const STAR_VALUES = [1, 2, 3, 4, 5];
 
 interface StarsProps {
   value: number;

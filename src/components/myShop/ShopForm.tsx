@@ -23,8 +23,12 @@ export const MY_SHOP_KEY = ['myShop', 'profile'];
 
 /** The form is long, so the invalid field may be off screen. */
 function showFirstError(errors: FieldErrors<ShopFormValues>): void {
+  const firstError = shopFormSchema
+    .keyof()
+    .options.map((name) => errors[name])
+    .find(Boolean);
   // Errors in the hours are nested by day, and have no message at this level.
-  const message = Object.values(errors)[0]?.message ?? 'Check the break in your hours.';
+  const message = firstError?.message ?? 'Check the break in your hours.';
   showToast('Not saved yet', { type: 'error', detail: message });
 }
 

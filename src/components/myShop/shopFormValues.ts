@@ -1,13 +1,22 @@
 import type { DefaultValues } from 'react-hook-form';
-import type { z } from 'zod';
-import { createWeeklyHours, type DayHours } from '../../../domain/hours';
+import { z } from 'zod';
+import {
+  createWeeklyHours,
+  weeklyHoursSchema,
+  type DayHours,
+  type WeeklyHours,
+} from '../../../domain/hours';
 import { shopProfileSchema } from '../../../domain/shops';
 import type { ManagedShop } from '../../../domain/verification';
 import { toDraftPhotos, uploadedPathsSchema } from '../../utils/draftPhoto';
 
 export const DEFAULT_DAY_HOURS: DayHours = { open: '11:00', close: '21:00' };
 
-export const shopFormSchema = shopProfileSchema.extend({ photoUrls: uploadedPathsSchema });
+export const shopFormSchema = shopProfileSchema.extend({
+  photoUrls: uploadedPathsSchema,
+  // Narrows the input type: a request may omit days, but the form holds all seven.
+  hours: z.preprocess((hours: WeeklyHours) => hours, weeklyHoursSchema),
+});
 export type ShopFormValues = z.input<typeof shopFormSchema>;
 
 /** The owner edits what they last submitted, which includes a change that awaits approval. */

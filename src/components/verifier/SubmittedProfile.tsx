@@ -3,6 +3,7 @@ import type { ManagedShop } from '../../../domain/verification';
 import { Card, CardHeader } from '../Card';
 import { Field } from '../Field';
 import { PinMap } from '../map/PinMap';
+import { HoursCard } from '../shop/HoursCard';
 import { PROFILE_FIELD_LABELS, ProfileValue, type ProfileField } from './ProfileValue';
 
 /** Every field of the profile, as it would be listed after approval. */
@@ -25,9 +26,10 @@ export function SubmittedProfile({ shop }: { shop: ManagedShop }): ReactElement 
       </Card>
       <Card>
         <CardHeader icon="location-outline" title="Where to find it" />
-        <PinMap position={profile} />
+        <PinMap position={profile} areaLabel={profile.areaLabel} />
         {renderFields(['areaLabel', 'pin', 'displayPhone'])}
       </Card>
+      <HoursCard shop={shop} />
     </>
   );
 }
