@@ -8,7 +8,7 @@ import type {
 import type { City } from '../utils/cities';
 
 /** A smaller change between two fixes is noise, and not worth a new search. */
-const MIN_MOVEMENT_KM = 0.03;
+const MIN_MOVEMENT_KM = 0.1;
 
 /** The point that distances are measured from. */
 export type Origin =
@@ -25,7 +25,7 @@ export interface OriginState {
   locationFailure: LocationFailure | null;
   /** Keeps a chosen city. Otherwise locates the device, with `accountCity` as the fallback. */
   resolveOrigin: (accountCity: City | undefined) => Promise<void>;
-  /** Updates a device origin, without any system prompt. */
+  /** Locates the device without any system prompt, unless the user chose another origin. */
   refreshOrigin: () => Promise<void>;
   /** Resolves to whether the origin is now the device's position. */
   chooseDeviceLocation: () => Promise<boolean>;
@@ -94,8 +94,9 @@ export function createOriginStore(location: LocationService): StoreApi<OriginSta
         await locateDevice('search', accountCity && createCityOrigin(accountCity));
       },
       async refreshOrigin() {
-        if (selectOrigin(get())?.source === 'device' && !get().isLocating)
-          await locateDevice('refresh');
+        const origin = selectOrigin(get());
+        const followsDevice = origin === null || origin.source === 'device';
+        if (followsDevice && !get().isLocating) await locateDevice('refresh');
       },
       chooseDeviceLocation: () => locateDevice('search'),
       chooseCity: (city) => applyChoice({ savedOrigin: createCityOrigin(city), mapOrigin: null }),

@@ -1,3 +1,4 @@
+import type { Position } from '../../../domain/geo';
 import { toScreenPoint, type Point, type Size, type Viewport } from './mapGeometry';
 import type { NamedPosition } from './mapView';
 

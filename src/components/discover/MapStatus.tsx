@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useStyles } from '../../hooks/useStyles';
+import { useTheme } from '../../hooks/useTheme';
+import { formatCount } from '../../utils/formatNumber';
+import { defineStyles } from '../../utils/theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+
+interface MapStatusProps {
+  shopCount: number;
+  hasMore: boolean;
+  isLoading: boolean;
+  onSearchHere?: () => void;
+}
+
+const createStyles = defineStyles(({ colors, radii, shadows, sizes, spacing }) => ({
+  row: {
+    position: 'absolute',
+    top: spacing.md,
+    right: sizes.touchTarget + spacing.lg,
+    left: spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  floating: { borderRadius: radii.pill, boxShadow: shadows.floating },
+  status: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.surface,
+  },
+}));
+
+export function MapStatus({
+  shopCount,
+  hasMore,
+  isLoading,
+  onSearchHere,
+}: MapStatusProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const { colors } = useTheme();
+  const summary = hasMore ? `Nearest ${shopCount} shown` : formatCount(shopCount, 'shop');
+  return (
+    <View style={styles.row}>
+      <View role="status" aria-live="polite" style={[styles.floating, styles.status]}>
+        {isLoading && <ActivityIndicator aria-hidden color={colors.brand} />}
+        <AppText variant="caption" weight="semibold">
+          {isLoading ? 'Finding shops…' : summary}
+        </AppText>
+      </View>
+      {onSearchHere && (
+        <Button
+          label="Search here"
+          icon="search"
+          compact
+          onPress={onSearchHere}
+          style={styles.floating}
+        />
+      )}
+    </View>
+  );
+}

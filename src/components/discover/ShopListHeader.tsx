@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useFilterStore } from '../../context/DiscoverContext';
+import { useStyles } from '../../hooks/useStyles';
+import { useTheme } from '../../hooks/useTheme';
+import type { NearbyShop } from '../../services/search/searchCriteria';
+import { defineStyles } from '../../utils/theme';
+import { AppText } from '../AppText';
+import { Banner } from '../Banner';
+import { SegmentedControl } from '../SegmentedControl';
+import { TrendingStrip } from './TrendingStrip';
+
+const SORT_OPTIONS = [
+  { value: 'nearest', label: 'Nearest' },
+  { value: 'rating', label: 'Top rated' },
+] as const;
+
+interface ShopListHeaderProps {
+  trendingShops: NearbyShop[];
+  /** Cached shops are shown while fresh ones load. */
+  isUpdating: boolean;
+  onExplainRanking: () => void;
+}
+
+const createStyles = defineStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  sort: { marginLeft: 'auto' },
+}));
+
+export function ShopListHeader({
+  trendingShops,
+  isUpdating,
+  onExplainRanking,
+}: ShopListHeaderProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const { colors } = useTheme();
+  const filters = useFilterStore((state) => state.filters);
+  const updateFilters = useFilterStore((state) => state.updateFilters);
+  const hasTrending = trendingShops.length > 0;
+  return (
+    <>
+      {hasTrending && <TrendingStrip shops={trendingShops} onExplain={onExplainRanking} />}
+      <View style={styles.row}>
+        <AppText role="heading" variant="section">{`Within ${filters.radiusKm} km`}</AppText>
+        {isUpdating && <ActivityIndicator aria-label="Updating" color={colors.brand} />}
+        <SegmentedControl
+          label="Sort"
+          options={SORT_OPTIONS}
+          value={filters.sort}
+          onChange={(sort) => updateFilters({ sort })}
+          style={styles.sort}
+        />
+      </View>
+      {filters.sort === 'rating' && (
+        <Banner
+          tone="brand"
+          message="More reviews count for more."
+          action={{ label: 'Why?', onPress: onExplainRanking }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { getDistanceKm } from '../../../domain/geo';
+import { useOriginStore } from '../../context/DiscoverContext';
+import { useServices } from '../../context/ServicesContext';
+import { useRingCamera } from '../../hooks/useRingCamera';
+import { useTheme } from '../../hooks/useTheme';
+import type { Size } from '../../services/map/mapGeometry';
+import type { MapMarker, MapRing } from '../../services/map/mapView';
+import type { MapShops } from '../../services/search/nearestSearch';
+import type { NearbyShop } from '../../services/search/searchCriteria';
+import { formatCount } from '../../utils/formatNumber';
+import { getShopAreas } from '../../utils/shopAreas';
+import { createClusterFinder, type ShopCluster } from '../../utils/shopClusters';
+import { IconButton } from '../IconButton';
+import { ZoomButtons } from '../map/ZoomButtons';
+import { MapStatus } from './MapStatus';
+import { SelectedShops } from './SelectedShops';
+import { OriginMarker, ShopMarker } from './ShopMarkers';
+
+interface ShopMapProps extends MapShops {
+  ring: MapRing;
+  size: Size;
+  isLoading: boolean;
+}
+
+export function ShopMap({ shops, hasMore, ring, size, isLoading }: ShopMapProps): ReactElement {
+  const { MapView } = useServices();
+  const { isDark } = useTheme();
+  const chooseMapPosition = useOriginStore((state) => state.chooseMapPosition);
+  const loadedRadiusKm = hasMore ? (shops.at(-1)?.distanceKm ?? ring.radiusKm) : ring.radiusKm;
+  const { camera, moveCamera, resetCamera } = useRingCamera(ring, loadedRadiusKm, size);
+  const findClusters = useMemo(() => createClusterFinder(shops), [shops]);
+  const areas = useMemo(() => getShopAreas(shops), [shops]);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+
+  function createMarker({
+    position,
+    shops: members,
+    expandedCamera,
+  }: ShopCluster<NearbyShop>): MapMarker {
+    const ids = members.map(({ id }) => id);
+    const isSelected = ids.some((id) => selectedIds.includes(id));
+    const onlyShop = members.length === 1 ? members[0] : undefined;
+    return {
+      key: [ids[0], ids.length, isSelected, isDark].join(),
+      position,
+      view: <ShopMarker shopCount={ids.length} isSelected={isSelected} />,
+      button: {
+        label: onlyShop?.name ?? formatCount(ids.length, 'shop'),
+        onPress: () => (expandedCamera ? moveCamera(expandedCamera) : setSelectedIds(ids)),
+      },
+    };
+  }
+
+  function clearSelection(): void {
+    Keyboard.dismiss();
+    setSelectedIds([]);
+  }
+
+  const originMarker = { key: `origin,${isDark}`, position: ring.center, view: <OriginMarker /> };
+  const selectedShops = shops.filter(({ id }) => selectedIds.includes(id));
+  const canSearchHere = hasMore || getDistanceKm(camera.center, ring.center) > ring.radiusKm / 2;
+
+  return (
+    <>
+      <MapView
+        size={size}
+        camera={camera}
+        ring={ring}
+        areas={areas}
+        markers={[originMarker, ...findClusters({ camera, size }).map(createMarker)]}
+        onCameraChange={moveCamera}
+        onPress={clearSelection}
+      />
+      <MapStatus
+        shopCount={shops.length}
+        hasMore={hasMore}
+        isLoading={isLoading}
+        onSearchHere={canSearchHere ? () => chooseMapPosition(camera.center) : undefined}
+      />
+      <ZoomButtons camera={camera} onCameraChange={moveCamera}>
+        <IconButton icon="locate" label="Recentre" variant="plain" onPress={resetCamera} />
+      </ZoomButtons>
+      {selectedShops.length > 0 && (
+        <SelectedShops key={selectedIds[0]} shops={selectedShops} mapWidth={size.width} />
+      )}
+    </>
+  );
+}
