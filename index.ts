@@ -21,6 +21,7 @@ const { apiUrl, hasAndroidMapsKey } = readAppSettings();
 
 const services = addServerClients({
   apiUrl,
+  platform: Platform.OS === 'ios' ? 'ios' : 'android',
   session: createSessionService(secureSessionStorage),
   storage: createStorageService(AsyncStorage),
   network: createDeviceNetwork(apiUrl),

@@ -25,6 +25,7 @@ async function showSettingsPrompt(): Promise<void> {
 export function createBrowserServices(apiUrl: string): Services {
   return addServerClients({
     apiUrl,
+    platform: 'web',
     session: createSessionService(tabSessionStorage),
     storage: createStorageService(AsyncStorage),
     network: createDeviceNetwork(apiUrl),

@@ -1,11 +1,15 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useLiveNotifications } from '../hooks/useLiveNotifications';
+import { useMessageToasts } from '../hooks/useMessageToasts';
 import { useUserRefresh } from '../hooks/useUserRefresh';
 import { DiscoverProvider } from './DiscoverContext';
 
 /** State and subscriptions that last as long as one account is signed in. */
 export function SignedInProviders({ children }: PropsWithChildren): ReactElement {
   useUserRefresh();
+  useLiveNotifications();
+  useMessageToasts();
   // Sheets render in this provider, so it is the innermost one.
   return (
     <DiscoverProvider>

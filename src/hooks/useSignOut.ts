@@ -8,6 +8,7 @@ export function useSignOut(): Action<void> {
   const user = useCurrentUser();
   return useAction(async () => {
     // Signing out must work offline. The discarded token then expires on the server by itself.
+    void services.push.unregister().catch(() => undefined);
     await services.api.auth.signOut().catch(() => undefined);
     await clearAccount(services, user.id);
   });

@@ -5,6 +5,10 @@ import { CreditsScreen } from '../screens/account/CreditsScreen';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { EditAccountScreen } from '../screens/account/EditAccountScreen';
 import { MeasurementEditorScreen } from '../screens/measurements/MeasurementEditorScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { BookOrderScreen } from '../screens/orders/BookOrderScreen';
+import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen';
+import { WriteReviewScreen } from '../screens/reviews/WriteReviewScreen';
 import { VerifierShopScreen } from '../screens/verifier/VerifierShopScreen';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -31,10 +35,17 @@ export function SignedInStack({ role }: { role: Role }): ReactElement {
       <Stack.Screen name="EditAccount" component={EditAccountScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
-      {role !== 'verifier' && <></>}
+      {role !== 'verifier' && (
+        <>
+          <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+          <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        </>
+      )}
       {role === 'customer' && (
         <>
           <Stack.Screen name="MeasurementEditor" component={MeasurementEditorScreen} />
+          <Stack.Screen name="BookOrder" component={BookOrderScreen} />
+          <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
         </>
       )}
       {role === 'verifier' && (

@@ -9,6 +9,7 @@ import { CountBadge } from '../components/Badge';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { useStyles } from '../hooks/useStyles';
+import { useTabBadges } from '../hooks/useTabBadges';
 import { defineStyles } from '../utils/theme';
 import type { TabDefinition } from './roleTabs';
 
@@ -36,7 +37,7 @@ const createStyles = defineStyles(({ colors, spacing }) => ({
 export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactElement {
   const styles = useStyles(createStyles);
   const reportHeight = use(BottomTabBarHeightCallbackContext);
-  const badgeCounts = { orders: 0, chats: 0 };
+  const badgeCounts = useTabBadges();
 
   function selectTab(index: number): void {
     const route = state.routes[index];

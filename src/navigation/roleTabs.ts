@@ -1,8 +1,12 @@
 import type { ComponentType } from 'react';
 import type { Role } from '../../domain/users';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
 import { MeasurementsScreen } from '../screens/measurements/MeasurementsScreen';
 import { ShopSetupScreen } from '../screens/myShop/ShopSetupScreen';
+import { MyOrdersScreen } from '../screens/orders/MyOrdersScreen';
+import { OrderInboxScreen } from '../screens/orders/OrderInboxScreen';
+import { ReportedReviewsScreen } from '../screens/verifier/ReportedReviewsScreen';
 import { VerifierQueueScreen } from '../screens/verifier/VerifierQueueScreen';
 import type { TabRoutes, TabScreenProps } from './routes';
 
@@ -36,10 +40,25 @@ const ACCOUNT_TAB: TabDefinition = {
 
 export const ROLE_TABS: Record<Role, TabDefinition[]> = {
   customer: [
+    { name: 'Discover', label: 'Discover', icon: 'compass', component: DiscoverScreen },
+    {
+      name: 'MyOrders',
+      label: 'Orders',
+      icon: 'receipt',
+      component: MyOrdersScreen,
+      badge: 'orders',
+    },
     { name: 'Measurements', label: 'Measurements', icon: 'body', component: MeasurementsScreen },
     ACCOUNT_TAB,
   ],
   shop: [
+    {
+      name: 'OrderInbox',
+      label: 'Orders',
+      icon: 'receipt',
+      component: OrderInboxScreen,
+      badge: 'orders',
+    },
     { name: 'ShopSetup', label: 'Shop', icon: 'storefront', component: ShopSetupScreen },
     ACCOUNT_TAB,
   ],
@@ -50,6 +69,7 @@ export const ROLE_TABS: Record<Role, TabDefinition[]> = {
       icon: 'shield-checkmark',
       component: VerifierQueueScreen,
     },
+    { name: 'ReportedReviews', label: 'Reports', icon: 'flag', component: ReportedReviewsScreen },
     ACCOUNT_TAB,
   ],
 };

@@ -1,18 +1,20 @@
 import type { ComponentType } from 'react';
 import type { Api } from './api/api';
+import type { ChatService } from './chat/chatService';
 import type { DateTimeInputProps } from './dateTime/dateTimeInput';
 import type { LocationService } from './location/locationService';
 import type { MapViewProps } from './map/mapView';
 import type { NetworkService } from './network/networkService';
 import type { PhotoService } from './photos/photoService';
+import type { PushService } from './push/pushService';
 import type { SessionService } from './session/sessionService';
 import type { StorageService } from './storage/storageService';
 
 /** Everything outside the app's own code. Only entry points build it. */
 export interface Services {
-  /** The server's address, without a trailing slash. */
-  apiUrl: string;
   api: Api;
+  chat: ChatService;
+  push: PushService;
   session: SessionService;
   storage: StorageService;
   network: NetworkService;

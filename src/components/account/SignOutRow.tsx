@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
+import { useUnsentCount } from '../../hooks/useChat';
 import { useSignOut } from '../../hooks/useSignOut';
 import { Dialog } from '../Dialog';
 import { SettingsRow } from '../SettingsRow';
 
 export function SignOutRow(): ReactElement {
   const signOut = useSignOut();
-  const unsentCount: number = 0;
+  const unsentCount = useUnsentCount();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>

@@ -1,10 +1,12 @@
 import type { AxiosInstance } from 'axios';
 import { createAuthApi, type AuthApi } from './authApi';
 import { createMeasurementsApi, type MeasurementsApi } from './measurementsApi';
+import { createNotificationsApi, type NotificationsApi } from './notificationsApi';
 import { createOrdersApi, type OrdersApi } from './ordersApi';
 import { createReviewsApi, type ReviewsApi } from './reviewsApi';
 import { createSearchApi, type SearchApi } from './searchApi';
 import { createShopsApi, type ShopsApi } from './shopsApi';
+import { createThreadsApi, type ThreadsApi } from './threadsApi';
 import { createUsersApi, type UsersApi } from './usersApi';
 import { createMediaApi, type MediaApi } from './mediaApi';
 import { createMyShopApi, type MyShopApi } from './myShopApi';
@@ -21,6 +23,8 @@ export interface Api {
   search: SearchApi;
   shops: ShopsApi;
   reviews: ReviewsApi;
+  threads: ThreadsApi;
+  notifications: NotificationsApi;
 }
 
 export function createApi(http: AxiosInstance): Api {
@@ -35,5 +39,7 @@ export function createApi(http: AxiosInstance): Api {
     search: createSearchApi(http),
     shops: createShopsApi(http),
     reviews: createReviewsApi(http),
+    threads: createThreadsApi(http),
+    notifications: createNotificationsApi(http),
   };
 }
