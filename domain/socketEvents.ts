@@ -30,6 +30,8 @@ export type ServerEvent =
   | { type: 'error'; clientId?: string; code: string; message: string; retryAfterMs?: number };
 
 export const CLOSE_CODES = {
+  goingAway: 1001,
+  tryAgainLater: 1013,
   /** The token is invalid or its session has ended. Do not reconnect. */
   unauthorized: 4401,
   tooManySockets: 4429,

@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import type { Duplex } from 'node:stream';
+import { WebSocket } from 'ws';
+import type { ServerEvent } from '../../../domain/socketEvents';
+import type { Session } from '../../db/sessions';
+
+const MAX_BUFFERED_BYTES = 1024 * 1024;
+
+/** One signed-in WebSocket. */
+export class Connection {
+  readonly id = randomUUID();
+  private hasAnsweredPing = true;
+
+  constructor(
+    readonly session: Session,
+    private readonly webSocket: WebSocket,
+    private readonly stream: Duplex,
+  ) {
+    webSocket.on('pong', () => (this.hasAnsweredPing = true));
+  }
+
+  isOpen(): boolean {
+    return this.webSocket.readyState === WebSocket.OPEN;
+  }
+
+  /** Drops a slow reader, which catches up by `seq` when it reconnects. */
+  sendEvent(event: ServerEvent): void {
+    if (!this.isOpen()) return;
+    if (this.webSocket.bufferedAmount > MAX_BUFFERED_BYTES) return this.webSocket.terminate();
+    // The events of one batch leave in one system call.
+    if (this.stream.writableCorked === 0) {
+      this.stream.cork();
+      process.nextTick(() => this.stream.uncork());
+    }
+    this.webSocket.send(JSON.stringify(event));
+  }
+
+  /** Drops the connection if it has not answered the previous call's ping. */
+  checkHeartbeat(): void {
+    if (!this.hasAnsweredPing) return this.webSocket.terminate();
+    this.hasAnsweredPing = false;
+    this.webSocket.ping();
+  }
+
+  close(code: number): void {
+    this.webSocket.close(code);
+  }
+}
