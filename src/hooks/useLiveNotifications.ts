@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import type { UserNotification } from '../../domain/notifications';
 import { useServices } from '../context/ServicesContext';
@@ -6,10 +6,10 @@ import { showToast } from '../utils/toast';
 import { useCurrentUser } from './useCurrentUser';
 import { useOpenNotification } from './useOpenNotification';
 
-// The first elements of the query keys that each kind of notification outdates.
-const ORDER_RESOURCES = ['notifications', 'myShop', 'orders'];
-const SHOP_RESOURCES = ['notifications', 'myShop', 'shops', 'reviews'];
-const ALL_RESOURCES = [...new Set([...ORDER_RESOURCES, ...SHOP_RESOURCES])];
+// The prefixes of the query keys that a notification outdates.
+const COMMON_KEYS = [['notifications'], ['myShop']];
+const ORDER_KEYS = [['orders']];
+const SHOP_KEYS = [['shops', 'detail'], ['reviews']];
 
 /** Registers the device. Then each notification shows a toast and updates the open screens. */
 export function useLiveNotifications(): void {
@@ -27,16 +27,16 @@ export function useLiveNotifications(): void {
     notifyOnChangeProps: [],
   });
 
-  const reloadResources = useEffectEvent((resources: string[]) => {
-    resources.forEach(async (resource) => {
+  const reloadQueries = useEffectEvent((queryKeys: QueryKey[]) => {
+    [...COMMON_KEYS, ...queryKeys].forEach(async (queryKey) => {
       // Invalidation alone would reuse a first load that is in flight, which can predate the change.
-      await queryClient.cancelQueries({ queryKey: [resource], type: 'active' });
-      await queryClient.invalidateQueries({ queryKey: [resource] });
+      await queryClient.cancelQueries({ queryKey, type: 'active' });
+      await queryClient.invalidateQueries({ queryKey });
     });
   });
 
   const handleNotification = useEffectEvent((notification: UserNotification) => {
-    reloadResources(notification.orderId ? ORDER_RESOURCES : SHOP_RESOURCES);
+    reloadQueries(notification.orderId ? ORDER_KEYS : SHOP_KEYS);
     if (!user.pushEnabled) return;
     showToast(notification.title, {
       type: 'info',
@@ -46,5 +46,5 @@ export function useLiveNotifications(): void {
   });
 
   useEffect(() => push.onNotification((notification) => handleNotification(notification)), [push]);
-  useEffect(() => push.onConnect(() => reloadResources(ALL_RESOURCES)), [push]);
+  useEffect(() => push.onConnect(() => reloadQueries([...ORDER_KEYS, ...SHOP_KEYS])), [push]);
 }

@@ -2,6 +2,7 @@ import { parseThreadId, type Message, type Thread } from '../../domain/chat';
 import type { ChatParty } from '../services/chat/chatState';
 
 export const ERASED_MESSAGE_TEXT = 'This message was deleted';
+export const UNNAMED_PARTY: ChatParty = { name: 'Chat', photoUrl: null };
 
 /** The thread's shop if `userId` is its customer, and otherwise undefined. */
 export function getOtherShopId(threadId: string, userId: string): string | undefined {

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Message, Thread } from '../../domain/chat';
 import { clientEventSchema, type ServerEvent } from '../../domain/socketEvents';
-import { createSentMessage, type OutgoingMessageEvent } from '../../src/services/chat/requestAck';
+import {
+  createSentMessage,
+  type OutgoingMessageEvent,
+} from '../../src/services/chat/messageChannel';
 import { applyThreadEvent, type ThreadEvent } from '../../src/services/chat/threadState';
 import type { SocketConnection } from '../../src/services/socket/socketConnection';
 import { createEmitter } from '../../src/utils/emitter';

@@ -1,20 +1,14 @@
 import type { Message } from '../../../domain/chat';
-import type { ServerEvent } from '../../../domain/socketEvents';
 import { REFUSAL_CODES } from '../../../domain/wire';
-import { getBackoffMs, waitForDelay } from '../socket/timing';
 import type { ChatContext } from './chatContext';
 import type { QueuedMessage } from './chatState';
+import {
+  createMessageChannel,
+  createSentMessage,
+  type OutgoingMessageEvent,
+} from './messageChannel';
 import type { Outbox } from './outbox';
 import { uploadQueuedPhoto } from './photoUpload';
-import { createSentMessage, requestAck, type OutgoingMessageEvent } from './requestAck';
-
-type Refusal = Extract<ServerEvent, { type: 'error' }>;
-
-const RETRYABLE_CODES: string[] = [
-  REFUSAL_CODES.rateLimited,
-  REFUSAL_CODES.unavailable,
-  REFUSAL_CODES.uploadMissing,
-];
 
 interface OutboxSender {
   /** Starts sending in every thread that has a message ready. */
@@ -22,8 +16,7 @@ interface OutboxSender {
 }
 
 /**
- * Each thread has one message in flight, so that no retry can overtake an earlier message.
- * Repeating a message is safe, because the server stores each `clientId` once.
+ * Sends each thread's messages in order, so that an upload delays only its own thread.
  * `onSent` must remove the acknowledged message from `outbox`.
  */
 export function createOutboxSender(
@@ -31,7 +24,8 @@ export function createOutboxSender(
   outbox: Outbox,
   onSent: (message: Message) => void,
 ): OutboxSender {
-  const { socket, store, userId, timing, signal } = context;
+  const { socket, store, userId, signal } = context;
+  const channel = createMessageChannel(context);
   const activeThreadIds = new Set<string>();
 
   function findNextMessage(threadId: string): QueuedMessage | undefined {
@@ -43,46 +37,39 @@ export function createOutboxSender(
     return next && next.clientId in state.uploadFailures ? undefined : next;
   }
 
-  async function sendEvent(event: OutgoingMessageEvent): Promise<Refusal | null> {
-    const reply = await requestAck(socket, event, timing.replyTimeoutMs);
-    if (reply?.type !== 'ack') return reply;
-    onSent(createSentMessage(userId, event, reply));
-    return null;
+  async function deliverMessage(
+    { clientId, content }: QueuedMessage,
+    event: OutgoingMessageEvent,
+  ): Promise<void> {
+    const reply = await channel.sendMessage(event);
+    // Without a reply the message is sent again, and the server stores each `clientId` only once.
+    if (reply === null) return;
+    if (reply.type === 'ack') {
+      onSent(createSentMessage(userId, event, reply));
+    } else if (reply.code === REFUSAL_CODES.uploadMissing && content.kind === 'image') {
+      await outbox.updateMessage(clientId, { content: { ...content, imageUrl: null } });
+    } else {
+      await outbox.updateMessage(clientId, { refusalReason: reply.message });
+    }
   }
 
   /** Takes `message` one step further: its upload, or else its delivery. */
-  async function advanceMessage(message: QueuedMessage): Promise<Refusal | null> {
+  function advanceMessage(message: QueuedMessage): Promise<void> {
     const { threadId, clientId, orderId, content } = message;
     const header = { type: 'message', threadId, clientId, orderId } as const;
-    if (content.kind === 'text') return sendEvent({ ...header, ...content });
+    if (content.kind === 'text') return deliverMessage(message, { ...header, ...content });
     const { imageUrl, localUri } = content;
-    if (imageUrl !== null) return sendEvent({ ...header, kind: 'image', imageUrl });
-    await uploadQueuedPhoto(context, outbox, { clientId, localUri });
-    return null;
-  }
-
-  async function handleRefusal(
-    { clientId, content }: QueuedMessage,
-    refusal: Refusal,
-    failureCount: number,
-  ): Promise<void> {
-    if (!RETRYABLE_CODES.includes(refusal.code)) {
-      return outbox.updateMessage(clientId, { refusalReason: refusal.message });
-    }
-    if (refusal.code === REFUSAL_CODES.uploadMissing && content.kind === 'image') {
-      await outbox.updateMessage(clientId, { content: { ...content, imageUrl: null } });
-    }
-    await waitForDelay(refusal.retryAfterMs ?? getBackoffMs(failureCount, timing), signal);
+    if (imageUrl === null) return uploadQueuedPhoto(context, outbox, { clientId, localUri });
+    return deliverMessage(message, { ...header, kind: 'image', imageUrl });
   }
 
   async function flushThread(threadId: string): Promise<void> {
     if (activeThreadIds.has(threadId)) return;
     activeThreadIds.add(threadId);
-    let failureCount = 0;
-    for (let message = findNextMessage(threadId); message; message = findNextMessage(threadId)) {
-      const refusal = await advanceMessage(message);
-      if (refusal) await handleRefusal(message, refusal, failureCount);
-      failureCount = refusal ? failureCount + 1 : 0;
+    let message = findNextMessage(threadId);
+    while (message) {
+      await advanceMessage(message);
+      message = findNextMessage(threadId);
     }
     activeThreadIds.delete(threadId);
   }

@@ -1,0 +1,118 @@
+import type { ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
+import { messageTextSchema } from '../../../domain/chat';
+import { isBlank } from '../../../domain/text';
+import { useChatClient, useChatState } from '../../hooks/useChat';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { useStyles } from '../../hooks/useStyles';
+import { useTheme } from '../../hooks/useTheme';
+import type { MessageTarget } from '../../services/chat/chatState';
+import { isRightToLeft } from '../../utils/textDirection';
+import { defineStyles } from '../../utils/theme';
+import { showToast } from '../../utils/toast';
+import { AppText } from '../AppText';
+import { BottomBar } from '../BottomBar';
+import { IconButton } from '../IconButton';
+import { createInputStyles } from '../inputStyles';
+import { OrderAttachment } from './ChatOrderCard';
+
+const MAX_PICKED_PHOTO_COUNT = 10;
+
+interface ComposerProps {
+  target: MessageTarget;
+  /** Called when `target.orderId` has gone out with a message, or the user has removed it. */
+  onDetachOrder: () => void;
+}
+
+const createStyles = defineStyles(({ spacing, radii }) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-end', marginLeft: -spacing.md },
+  box: {
+    flex: 1,
+    marginRight: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.sheet,
+  },
+  input: { maxHeight: 120, paddingVertical: spacing.md },
+}));
+
+export function Composer({ target, onDetachOrder }: ComposerProps): ReactElement {
+  const { threadId, orderId } = target;
+  const styles = useStyles(createStyles);
+  const inputStyles = useStyles(createInputStyles);
+  const { colors } = useTheme();
+  const chat = useChatClient();
+  const { pickPhotos, isPicking, settingsDialog } = usePhotoPicker();
+  const draft = useChatState((state) => state.drafts[threadId] ?? '');
+  const { success: canSend, error } = messageTextSchema.safeParse(draft);
+  const errorMessage = isBlank(draft) ? undefined : error?.issues[0]?.message;
+
+  async function finishSending(storing: Promise<boolean>): Promise<void> {
+    onDetachOrder();
+    if (await storing) return;
+    showToast('This message couldn’t be saved on your phone', {
+      type: 'error',
+      detail: 'Keep Turpai open until it has been sent.',
+    });
+  }
+
+  function sendDraft(): void {
+    // A double tap can precede the render that clears `draft`.
+    const text = chat.store.getState().drafts[threadId];
+    if (!text) return;
+    void finishSending(chat.sendText(target, text));
+    chat.setDraft(threadId, '');
+  }
+
+  async function sendPhotos(): Promise<void> {
+    const localUris = await pickPhotos(MAX_PICKED_PHOTO_COUNT);
+    localUris.forEach((localUri, index) => {
+      const photoTarget = index === 0 ? target : { ...target, orderId: undefined };
+      void finishSending(chat.sendPhoto(photoTarget, localUri));
+    });
+  }
+
+  return (
+    <BottomBar>
+      {orderId ? <OrderAttachment orderId={orderId} onRemove={onDetachOrder} /> : null}
+      {errorMessage ? (
+        <AppText role="alert" variant="caption" tone="critical">
+          {errorMessage}
+        </AppText>
+      ) : null}
+      <View style={styles.row}>
+        <IconButton
+          icon="image-outline"
+          label="Send photos"
+          variant="plain"
+          tone="brand"
+          disabled={isPicking}
+          onPress={sendPhotos}
+        />
+        <View style={[inputStyles.box, styles.box, Boolean(errorMessage) && inputStyles.invalid]}>
+          <TextInput
+            aria-label="Message"
+            placeholder="Message"
+            multiline
+            value={draft}
+            onChangeText={(text) => chat.setDraft(threadId, text)}
+            placeholderTextColor={colors.inkFaint}
+            cursorColor={colors.brand}
+            style={[
+              inputStyles.input,
+              styles.input,
+              isRightToLeft(draft) && inputStyles.rightToLeft,
+            ]}
+          />
+        </View>
+        <IconButton
+          icon="send"
+          label="Send message"
+          variant="solid"
+          disabled={!canSend}
+          onPress={sendDraft}
+        />
+      </View>
+      {settingsDialog}
+    </BottomBar>
+  );
+}

@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ChatHeader } from '../../components/chat/ChatHeader';
+import { ClosedThreadBar } from '../../components/chat/ClosedThreadBar';
+import { Composer } from '../../components/chat/Composer';
+import { EmptyConversation } from '../../components/chat/EmptyConversation';
+import { MessageList } from '../../components/chat/MessageList';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { createScreenStyles } from '../../components/Screen';
+import { useChatState } from '../../hooks/useChat';
+import { useChatParty } from '../../hooks/useChatParty';
+import { useConversation } from '../../hooks/useConversation';
+import { useStyles } from '../../hooks/useStyles';
+import type { StackScreenProps } from '../../navigation/routes';
+
+export function ChatScreen({ route }: StackScreenProps<'Chat'>): ReactElement {
+  const { threadId, orderId } = route.params;
+  const styles = useStyles(createScreenStyles);
+  const insets = useSafeAreaInsets();
+  const thread = useChatState((state) => state.threads[threadId]);
+  const messages = useConversation(threadId);
+  const { party, shop } = useChatParty(threadId, orderId);
+  const [detachedOrderId, setDetachedOrderId] = useState<string>();
+  const attachedOrderId = orderId === detachedOrderId ? undefined : orderId;
+  const isClosed = thread !== undefined && (thread.isReadOnly || thread.blockedBy.length > 0);
+
+  return (
+    // The offset lets the keyboard cover the bottom bar's safe-area padding, and nothing else.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
+      <ChatHeader threadId={threadId} thread={thread} party={party} shop={shop} />
+      <OfflineBanner detail="Messages will send when you’re back." />
+      {messages.items.length > 0 ? (
+        <MessageList messages={messages} partyName={party.name} />
+      ) : (
+        <EmptyConversation loadState={messages} />
+      )}
+      {isClosed ? (
+        <ClosedThreadBar thread={thread} />
+      ) : (
+        <Composer
+          target={{ threadId, orderId: attachedOrderId, recipient: party }}
+          onDetachOrder={() => setDetachedOrderId(orderId)}
+        />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
