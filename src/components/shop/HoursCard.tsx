@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getLocalWeekday, type Weekday } from '../../../domain/hours';
 import type { ShopCard } from '../../../domain/shops';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useStyles } from '../../hooks/useStyles';
 import { formatDayHours, formatTimeRange } from '../../utils/formatHours';
 import { WEEKDAY_LABELS } from '../../utils/labels';
@@ -30,7 +31,7 @@ const createStyles = defineStyles(({ colors, spacing, radii }) => ({
 
 export function HoursCard({ shop }: HoursCardProps): ReactElement {
   const styles = useStyles(createStyles);
-  const today = getLocalWeekday(new Date(), shop.utcOffsetMinutes);
+  const today = getLocalWeekday(useCurrentMinute(), shop.utcOffsetMinutes);
 
   function renderDay(weekday: Weekday): ReactElement {
     const day = shop.hours[weekday];

@@ -1,5 +1,6 @@
 import { TRENDING_WINDOW_DAYS } from '../../../domain/ranking';
 import type { Shop } from '../../../domain/shops';
+import { formatCount, formatRating } from '../../utils/formatNumber';
 import type { Stat } from '../StatRow';
 
 /** Shows 100% only for a shop that was never late. */
@@ -17,4 +18,12 @@ export function getDeliveryStats({
   };
   if (onTimeRate === null) return [deliveries];
   return [{ value: formatOnTimeRate(onTimeRate), label: 'ready on time' }, deliveries];
+}
+
+export function getRatingStat({ ratingAvg, ratingCount }: Shop): Stat {
+  if (ratingCount === 0) return { value: 'New', label: 'not rated yet' };
+  return {
+    value: formatRating(ratingAvg),
+    label: `stars from ${formatCount(ratingCount, 'review')}`,
+  };
 }

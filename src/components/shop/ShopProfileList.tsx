@@ -1,0 +1,83 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Review } from '../../../domain/reviews';
+import type { Shop, Stars } from '../../../domain/shops';
+import { useShopReviews } from '../../hooks/useShopReviews';
+import { EmptyState } from '../EmptyState';
+import { PagedList } from '../PagedList';
+import { RatingCard } from '../reviews/RatingCard';
+import { StarFilter } from '../reviews/StarFilter';
+import { useReviewCards } from '../reviews/useReviewCards';
+import { SkeletonList } from '../Skeleton';
+import { ShopDetails } from './ShopDetails';
+import { ShopSummary } from './ShopSummary';
+
+interface ShopProfileListProps {
+  shop: Shop;
+  latestReview: Review | undefined;
+  onRefresh: () => Promise<void>;
+}
+
+/** The shop's paged reviews, with the rest of its profile as their header. */
+export function ShopProfileList({
+  shop,
+  latestReview,
+  onRefresh,
+}: ShopProfileListProps): ReactElement {
+  const [stars, setStars] = useState<Stars>();
+  const reviews = useShopReviews(shop.id, stars);
+  const { renderReview, overlays } = useReviewCards();
+  const listRef = useRef<FlashListRef<Review>>(null);
+  const [filterHeight, setFilterHeight] = useState(0);
+  const isRated = shop.ratingCount > 0;
+
+  function scrollToReviews(): void {
+    const list = listRef.current;
+    list?.scrollToOffset({ offset: list.getFirstItemOffset() - filterHeight, animated: true });
+  }
+
+  async function refreshProfile(): Promise<void> {
+    await Promise.all([onRefresh(), reviews.refresh()]);
+  }
+
+  const header = (
+    <>
+      <ShopSummary shop={shop} />
+      {isRated && <RatingCard shop={shop} latestReview={latestReview} onPress={scrollToReviews} />}
+      <ShopDetails shop={shop} />
+      {isRated && (
+        <View onLayout={(event) => setFilterHeight(event.nativeEvent.layout.height)}>
+          <StarFilter shop={shop} value={stars} onChange={setStars} />
+        </View>
+      )}
+    </>
+  );
+  const empty = stars ? (
+    <EmptyState
+      icon="star-outline"
+      title={`No ${stars}-star reviews`}
+      action={{ label: 'Show all reviews', onPress: () => setStars(undefined) }}
+    />
+  ) : (
+    <EmptyState
+      icon="star-outline"
+      title="No reviews yet"
+      hint="Customers can review this shop once their order is delivered."
+    />
+  );
+
+  return (
+    <>
+      <PagedList
+        ref={listRef}
+        list={{ ...reviews, refresh: refreshProfile }}
+        header={header}
+        empty={empty}
+        skeleton={<SkeletonList count={6} />}
+        renderItem={renderReview}
+      />
+      {overlays}
+    </>
+  );
+}
