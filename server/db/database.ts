@@ -42,7 +42,8 @@ function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
 // A lost connection also rejects the query that uses it, and that rejection is what gets handled.
 function ignoreConnectionError(): void {}
 
-export function createDatabase(databaseUrl: string): Database {
+/** `sessionOptions` are PostgreSQL settings for each connection, such as `-c work_mem=8MB`. */
+export function createDatabase(databaseUrl: string, sessionOptions = ''): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     types,
@@ -53,7 +54,7 @@ export function createDatabase(databaseUrl: string): Database {
     query_timeout: STATEMENT_TIMEOUT_MS + 1000,
     idle_in_transaction_session_timeout: 30_000,
     // Compiling these short queries takes longer than running them.
-    options: '-c jit=off',
+    options: `-c jit=off ${sessionOptions}`,
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));

@@ -10,7 +10,6 @@ import { createPage, decodeCursor, type PageRequest } from './pagination';
 
 export type NotificationContent = Pick<UserNotification, 'kind' | 'title' | 'body'>;
 
-/** Keep `body` under 500 characters: the row travels in a NOTIFY payload of 8,000 bytes. */
 interface NewNotification extends NotificationContent {
   userId: string;
   /** The user whose name or words the text quotes. Their deletion erases the notification. */

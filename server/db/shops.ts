@@ -14,7 +14,7 @@ import {
 import { createParameterList } from './parameters';
 import type { Session } from './sessions';
 
-const SHOP_COLUMNS = `
+export const SHOP_COLUMNS = `
   id, owner_id AS "ownerId", name, type, categories, description, photo_urls AS "photoUrls",
   photo_urls[1] AS "photoUrl", lat, lng, geohash, area_label AS "areaLabel", hours,
   time_zone AS "timeZone", display_phone AS "displayPhone", booked_until AS "bookedUntil",
