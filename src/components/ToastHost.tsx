@@ -25,9 +25,7 @@ const createStyles = defineStyles(({ colors, spacing, radii, shadows }) => ({
     padding: spacing.sm,
     paddingRight: spacing.lg,
     borderRadius: radii.sheet,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.ink,
     boxShadow: shadows.floating,
   },
   text: { flexShrink: 1 },
@@ -42,11 +40,11 @@ function ToastCard({ icon, tone, text1, text2, isVisible, onPress }: ToastCardPr
       <Touchable onPress={onPress} style={styles.card}>
         <IconTile icon={icon} tone={tone} size={32} shape="circle" />
         <View style={styles.text}>
-          <AppText variant="small" weight="semibold">
+          <AppText variant="small" weight="semibold" tone="onSolid">
             {text1}
           </AppText>
           {text2 ? (
-            <AppText variant="caption" tone="inkSoft" numberOfLines={2}>
+            <AppText variant="caption" tone="onSolid" numberOfLines={2}>
               {text2}
             </AppText>
           ) : null}

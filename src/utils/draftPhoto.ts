@@ -21,13 +21,10 @@ export function getLocalUris(photos: readonly DraftPhoto[]): string[] {
   return photos.map((photo) => photo.source).filter((source) => !isServerPath(source));
 }
 
-/** Reads a stored draft. Local files upload again, as the server expires unattached uploads. */
-export const storedPhotosSchema = z.array(
-  draftPhotoSchema.transform(({ source }): DraftPhoto => ({
-    source,
-    path: isServerPath(source) ? source : null,
-  })),
-);
+/** Marks the local files of a stored draft for upload, as the server expires unattached uploads. */
+export function resetUploads(photos: readonly DraftPhoto[]): DraftPhoto[] {
+  return photos.map(({ source }) => ({ source, path: isServerPath(source) ? source : null }));
+}
 
 /** For a form's schema: refuses unfinished uploads, and outputs the server paths. */
 export const uploadedPathsSchema = z

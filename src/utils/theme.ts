@@ -1,52 +1,5 @@
 import { StyleSheet } from 'react-native';
-
-const lightColors = {
-  page: '#F8F3EC',
-  surface: '#FFFCF7',
-  sunken: '#EFE8DD',
-  hairline: '#E3DACC',
-  outline: '#8C7E6D',
-  ink: '#332C26',
-  inkSoft: '#5C5248',
-  inkFaint: '#6D6256',
-  brand: '#765A3A',
-  brandWash: '#F0E5D5',
-  clay: '#9C4E28',
-  clayWash: '#F9E7DB',
-  good: '#356B40',
-  goodWash: '#E3EFDF',
-  caution: '#7F5B0C',
-  cautionWash: '#F8ECCB',
-  critical: '#A23F35',
-  criticalWash: '#F9E4DF',
-  onSolid: '#FFFCF7',
-  star: '#AD7410',
-  scrim: 'rgba(33, 26, 19, 0.5)',
-};
-
-const darkColors: typeof lightColors = {
-  page: '#1B1713',
-  surface: '#26201B',
-  sunken: '#322A23',
-  hairline: '#40372E',
-  outline: '#8A7C6C',
-  ink: '#F4ECE1',
-  inkSoft: '#CFC3B4',
-  inkFaint: '#B0A393',
-  brand: '#D8B88F',
-  brandWash: '#3D3123',
-  clay: '#EBA37C',
-  clayWash: '#432B1E',
-  good: '#94C898',
-  goodWash: '#243626',
-  caution: '#E5C169',
-  cautionWash: '#3C3116',
-  critical: '#F0A095',
-  criticalWash: '#452622',
-  onSolid: '#211A13',
-  star: '#E8B648',
-  scrim: 'rgba(0, 0, 0, 0.65)',
-};
+import { darkColors, lightColors } from './colors';
 
 /** One family a weight: Android does not apply `fontWeight` to fonts loaded at runtime. */
 export const fonts = {

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   createWeeklyHours,
+  WEEKDAYS_FROM_MONDAY,
   weeklyHoursSchema,
   type DayHours,
   type Weekday,
@@ -12,8 +13,6 @@ import { SwitchRow } from '../SettingsRow';
 import { DayHoursEditor } from './DayHoursEditor';
 import { DayHoursRow } from './DayHoursRow';
 import { DEFAULT_DAY_HOURS } from './shopFormValues';
-
-const WEEK_FROM_MONDAY: Weekday[] = [1, 2, 3, 4, 5, 6, 0];
 
 interface HoursEditorProps {
   value: WeeklyHours;
@@ -30,7 +29,7 @@ export function HoursEditor({ value, onChange }: HoursEditorProps): ReactElement
   const [replacedHours, setReplacedHours] = useState<WeeklyHours | null>(null);
   const [expandedWeekday, setExpandedWeekday] = useState<Weekday | null>(null);
 
-  const days = WEEK_FROM_MONDAY.map((weekday) => value[weekday]);
+  const days = WEEKDAYS_FROM_MONDAY.map((weekday) => value[weekday]);
   const firstOpenDay = days.find((day) => day !== null) ?? DEFAULT_DAY_HOURS;
   const isSameEveryDay =
     !isPerDayChosen && days.every((day) => serializeDay(day) === serializeDay(firstOpenDay));
@@ -62,7 +61,7 @@ export function HoursEditor({ value, onChange }: HoursEditorProps): ReactElement
         </>
       ) : (
         <View>
-          {WEEK_FROM_MONDAY.map((weekday) => (
+          {WEEKDAYS_FROM_MONDAY.map((weekday) => (
             <DayHoursRow
               key={weekday}
               weekday={weekday}

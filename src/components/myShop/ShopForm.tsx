@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQueryClient } from '@tanstack/react-query';
 import dayjs from 'dayjs';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 import type { ShopProfile } from '../../../domain/shops';
 import { isAwaitingReview, type ManagedShop } from '../../../domain/verification';
@@ -14,9 +14,11 @@ import { showToast } from '../../utils/toast';
 import { Banner } from '../Banner';
 import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
+import { DiscardDialog } from '../Dialog';
 import { FormLayout } from '../FormLayout';
 import { AboutFields, LocationFields, ScheduleFields } from './ShopFields';
 import { getShopFormValues, shopFormSchema, type ShopFormValues } from './shopFormValues';
+import { useShopDraft } from './useShopDraft';
 import { VerificationBanner } from './VerificationBanner';
 
 export const MY_SHOP_KEY = ['myShop', 'profile'];
@@ -37,37 +39,52 @@ export function ShopForm({ shop }: { shop: ManagedShop | null }): ReactElement {
   const queryClient = useQueryClient();
   const user = useCurrentUser();
   const isOffline = useIsOffline();
-  const {
-    control,
-    handleSubmit,
-    reset,
-    getValues,
-    formState: { isDirty },
-  } = useForm<ShopFormValues, unknown, ShopProfile>({
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const form = useForm<ShopFormValues, unknown, ShopProfile>({
     resolver: zodResolver(shopFormSchema),
     defaultValues: getShopFormValues(shop),
   });
+  const { control, handleSubmit, reset, getValues } = form;
+  const { isDirty } = form.formState;
 
   const adoptServerProfile = useEffectEvent((latest: ManagedShop | null) => {
     if (!isDirty) reset(getShopFormValues(latest));
   });
   useEffect(() => adoptServerProfile(shop), [shop]);
+  useShopDraft(form);
+
+  function clearEdits(latest: ManagedShop | null): void {
+    const localUris = getLocalUris(getValues('photoUrls'));
+    reset(getShopFormValues(latest));
+    setIsDiscarding(false);
+    void Promise.allSettled(localUris.map(photos.deletePhoto));
+  }
 
   const save = useAction(api.myShop.saveProfile, {
     invalidates: [['myShop'], ['shops']],
     async onSuccess(saved) {
-      const localUris = getLocalUris(getValues('photoUrls'));
-      reset(getShopFormValues(saved));
+      clearEdits(saved);
       queryClient.setQueryData(MY_SHOP_KEY, saved);
       showToast(isAwaitingReview(saved) ? 'Saved and sent for verification' : 'Saved');
       await session.updateUser({ ...user, shopId: saved.id });
-      await Promise.all(localUris.map(photos.deletePhoto));
     },
   });
 
   const isSubmitted = shop?.verification === 'verified' || shop?.verification === 'pending';
   const footer = (
-    <BottomBar>
+    <BottomBar
+      secondary={
+        shop &&
+        isDirty && (
+          <Button
+            label="Undo edits"
+            variant="secondary"
+            disabled={save.isPending}
+            onPress={() => setIsDiscarding(true)}
+          />
+        )
+      }
+    >
       <Button
         label={isSubmitted ? 'Save changes' : 'Submit for verification'}
         busy={save.isPending}
@@ -91,6 +108,11 @@ export function ShopForm({ shop }: { shop: ManagedShop | null }): ReactElement {
       <AboutFields control={control} />
       <LocationFields control={control} />
       <ScheduleFields control={control} today={dayjs().format('YYYY-MM-DD')} />
+      <DiscardDialog
+        visible={isDiscarding}
+        onConfirm={() => clearEdits(shop)}
+        onCancel={() => setIsDiscarding(false)}
+      />
     </FormLayout>
   );
 }
