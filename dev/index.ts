@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '../App';
 import { createBrowserServices } from './browser/browserServices';
+import './browser/page.css';
 import { TAB_STORAGE_KEYS } from './browser/tabStorage';
 import { DesktopPage } from './panel/DesktopPage';
 

@@ -6,15 +6,10 @@ import type { AddressInfo } from 'node:net';
 import { CODE_LENGTH } from '../domain/auth';
 import type { MailSender } from '../server/services/mail';
 import type { SmsSender } from '../server/services/sms';
+import type { ReceivedCode } from './panel/panelData';
 
 const KEPT_CODE_COUNT = 20;
 const CODE_PATTERN = new RegExp(`\\b\\d{${CODE_LENGTH}}\\b`);
-
-export interface ReceivedCode {
-  recipient: string;
-  code: string;
-  receivedAt: string;
-}
 
 interface Mailbox {
   url: string;

@@ -2,7 +2,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { setTimeout } from 'node:timers/promises';
 import { ConfigurationError } from '../server/errors';
 import { EXPO_CLI_PATH, EXPO_PROCESS_OPTIONS } from './expoCommand';
-import type { DevUrls } from './panel/mailboxClient';
+import type { DevUrls } from './panel/panelData';
 
 const POLL_INTERVAL_MS = 250;
 

@@ -9,7 +9,7 @@ import { useStyles } from '../../src/hooks/useStyles';
 import { FONT_SOURCES } from '../../src/utils/fontSources';
 import { defineStyles } from '../../src/utils/theme';
 import { LatestCodes } from './LatestCodes';
-import type { DevUrls } from './mailboxClient';
+import type { DevUrls } from './panelData';
 import { TestLoginList } from './TestLoginList';
 
 const queryClient = new QueryClient();

@@ -4,7 +4,8 @@ import { Card, CardHeader } from '../../src/components/Card';
 import { SettingsRow } from '../../src/components/SettingsRow';
 import { useAction } from '../../src/hooks/useAction';
 import { TEST_LOGINS } from '../testLogins';
-import { signInThroughMailbox, type DevUrls } from './mailboxClient';
+import { signInThroughMailbox } from './mailboxClient';
+import type { DevUrls } from './panelData';
 
 const ROLE_ROWS = [
   { role: 'customer', icon: 'shirt-outline' },

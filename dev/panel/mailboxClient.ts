@@ -1,12 +1,7 @@
 import axios from 'axios';
 import { createAuthApi } from '../../src/services/api/authApi';
 import { tabSessionStorage } from '../browser/tabStorage';
-import type { ReceivedCode } from '../mailbox';
-
-export interface DevUrls {
-  apiUrl: string;
-  mailboxUrl: string;
-}
+import type { DevUrls, ReceivedCode } from './panelData';
 
 /** Newest first. */
 export async function fetchCodes(mailboxUrl: string): Promise<ReceivedCode[]> {

@@ -4,11 +4,13 @@ import type { Role } from '../../domain/users';
 import { CreditsScreen } from '../screens/account/CreditsScreen';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { EditAccountScreen } from '../screens/account/EditAccountScreen';
+import { ChatScreen } from '../screens/chat/ChatScreen';
 import { MeasurementEditorScreen } from '../screens/measurements/MeasurementEditorScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { BookOrderScreen } from '../screens/orders/BookOrderScreen';
 import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen';
 import { WriteReviewScreen } from '../screens/reviews/WriteReviewScreen';
+import { ShopProfileScreen } from '../screens/shop/ShopProfileScreen';
 import { VerifierShopScreen } from '../screens/verifier/VerifierShopScreen';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -32,6 +34,7 @@ export function SignedInStack({ role }: { role: Role }): ReactElement {
       )}
     >
       <Stack.Screen name="Tabs">{() => <TabNavigator role={role} />}</Stack.Screen>
+      <Stack.Screen name="ShopProfile" component={ShopProfileScreen} />
       <Stack.Screen name="EditAccount" component={EditAccountScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
@@ -39,6 +42,7 @@ export function SignedInStack({ role }: { role: Role }): ReactElement {
         <>
           <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
+          <Stack.Screen name="Chat" component={ChatScreen} />
         </>
       )}
       {role === 'customer' && (

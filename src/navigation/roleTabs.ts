@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { Role } from '../../domain/users';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { ChatsScreen } from '../screens/chat/ChatsScreen';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
 import { MeasurementsScreen } from '../screens/measurements/MeasurementsScreen';
 import { ShopSetupScreen } from '../screens/myShop/ShopSetupScreen';
@@ -31,6 +33,14 @@ export type TabDefinition<Names extends keyof TabRoutes = keyof TabRoutes> = {
   };
 }[Names];
 
+const CHATS_TAB: TabDefinition = {
+  name: 'Chats',
+  label: 'Chats',
+  icon: 'chatbubbles',
+  component: ChatsScreen,
+  badge: 'chats',
+};
+
 const ACCOUNT_TAB: TabDefinition = {
   name: 'Account',
   label: 'Account',
@@ -48,10 +58,12 @@ export const ROLE_TABS: Record<Role, TabDefinition[]> = {
       component: MyOrdersScreen,
       badge: 'orders',
     },
+    CHATS_TAB,
     { name: 'Measurements', label: 'Measurements', icon: 'body', component: MeasurementsScreen },
     ACCOUNT_TAB,
   ],
   shop: [
+    { name: 'Dashboard', label: 'Dashboard', icon: 'stats-chart', component: DashboardScreen },
     {
       name: 'OrderInbox',
       label: 'Orders',
@@ -59,6 +71,7 @@ export const ROLE_TABS: Record<Role, TabDefinition[]> = {
       component: OrderInboxScreen,
       badge: 'orders',
     },
+    CHATS_TAB,
     { name: 'ShopSetup', label: 'Shop', icon: 'storefront', component: ShopSetupScreen },
     ACCOUNT_TAB,
   ],

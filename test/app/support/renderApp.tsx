@@ -67,6 +67,7 @@ export async function renderApp(server, { account = null, path = null } = {}) {
   return {
     services,
     chatServer,
+    socket,
     openLink: (linkPath: string) => act(async () => links.emit({ url: `turpai://${linkPath}` })),
   };
 }
