@@ -3,7 +3,7 @@ import { useController, useFormState, type Control } from 'react-hook-form';
 import { LIMITS } from '../../../domain/limits';
 import { DELIVERY_METHODS, type Booking } from '../../../domain/orders';
 import type { Shop } from '../../../domain/shops';
-import { CATEGORY_LABELS } from '../../utils/labels';
+import { CATEGORY_LABELS, CATEGORY_SHORT_LABELS } from '../../utils/labels';
 import { Card } from '../Card';
 import { ChipGroup } from '../ChipGroup';
 import { DateField } from '../DateField';
@@ -16,6 +16,8 @@ import { PhotoField } from '../photos/PhotoField';
 import { SegmentedControl } from '../SegmentedControl';
 import type { BookingFormValues } from './bookingFormValues';
 
+/** On a small phone, each full category label takes a row of its own. */
+const MAX_FULL_LABEL_COUNT = 2;
 const FABRIC_OPTIONS = [
   { value: 'customer', label: 'I provide it' },
   { value: 'shop', label: 'Shop provides it' },
@@ -33,10 +35,9 @@ interface BookingFieldsProps {
 export function GarmentFields({ control, shop }: BookingFieldsProps): ReactElement {
   const category = useController({ control, name: 'category' });
   const photos = useController({ control, name: 'referencePhotoUrls' });
-  const categoryOptions = shop.categories.map((value) => ({
-    value,
-    label: CATEGORY_LABELS[value],
-  }));
+  const labels =
+    shop.categories.length > MAX_FULL_LABEL_COUNT ? CATEGORY_SHORT_LABELS : CATEGORY_LABELS;
+  const categoryOptions = shop.categories.map((value) => ({ value, label: labels[value] }));
   return (
     <Card>
       <Field label="Category" error={category.fieldState.error?.message}>

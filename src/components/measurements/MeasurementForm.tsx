@@ -68,7 +68,7 @@ export function MeasurementForm({ profile }: { profile?: MeasurementProfile }): 
 
   function closeEditor(): void {
     allowLeave();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   const save = useAction(
@@ -107,27 +107,23 @@ export function MeasurementForm({ profile }: { profile?: MeasurementProfile }): 
   }
 
   const footer = (
-    <BottomBar
-      secondary={activeField && <KeypadExtras form={form} field={activeField} unit={unit} />}
-    >
-      <Button
-        label="Save"
-        busy={save.isPending}
-        disabled={isOffline}
-        onPress={form.handleSubmit(save.run)}
-      />
-    </BottomBar>
+    <>
+      <InchesHint control={control} onUseInches={relabelAsInches} />
+      <BottomBar
+        secondary={activeField && <KeypadExtras form={form} field={activeField} unit={unit} />}
+      >
+        <Button
+          label="Save"
+          busy={save.isPending}
+          disabled={isOffline}
+          onPress={form.handleSubmit(save.run)}
+        />
+      </BottomBar>
+    </>
   );
 
   return (
-    <FormLayout
-      footer={
-        <>
-          <InchesHint control={control} onUseInches={relabelAsInches} />
-          {footer}
-        </>
-      }
-    >
+    <FormLayout footer={footer}>
       <Card>
         <FormTextField
           control={control}
@@ -138,7 +134,7 @@ export function MeasurementForm({ profile }: { profile?: MeasurementProfile }): 
           autoCapitalize="words"
           onFocus={() => setActiveField(null)}
         />
-        <Field label="Unit" hint="Fill in what you know. Every measurement is optional.">
+        <Field label="Unit" hint="Fill in only the measurements you know.">
           <SegmentedControl
             label="Unit"
             options={UNIT_OPTIONS}

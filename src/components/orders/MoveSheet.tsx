@@ -1,23 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { getDefaultDueDate } from '../../../domain/dueDates';
-import { LIMITS } from '../../../domain/limits';
 import type { OrderMove } from '../../../domain/orderMoves';
-import { statusChangeSchema, type Order } from '../../../domain/orders';
+import type { Order } from '../../../domain/orders';
 import { useServices } from '../../context/ServicesContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { getLocalUris, uploadedPathsSchema } from '../../utils/draftPhoto';
-import { formatWeekdayDate } from '../../utils/formatDate';
+import { getLocalUris } from '../../utils/draftPhoto';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { DateField } from '../DateField';
-import { FormTextField } from '../FormTextField';
 import { OfflineBanner } from '../OfflineBanner';
-import { PhotoField } from '../photos/PhotoField';
 import { Sheet } from '../Sheet';
+import { NoteFields, QuoteFields } from './MoveFields';
+import { createMoveFormSchema } from './moveForm';
 import { getMovePrompt, isDestructiveMove } from './moveText';
-import { createPastDateCheck, getShopToday } from './shopDates';
+import { getShopToday } from './shopDates';
 import { useOrderChange } from './useOrderChange';
 
 interface MoveSheetProps {
@@ -28,96 +25,40 @@ interface MoveSheetProps {
 
 /** Confirms a shop's move with an optional note and photo. A quote also takes its terms. */
 export function MoveSheet({ order, move, onClose }: MoveSheetProps): ReactElement {
-  const { deletePhoto } = useServices().photos;
+  const { photos } = useServices();
   const isOffline = useIsOffline();
   const { title, message, submitLabel } = getMovePrompt(move);
   const isQuote = move.to === 'quoted';
-  const today = getShopToday(order);
-  const defaultDueDate = getDefaultDueDate(order, today);
   const { control, handleSubmit, getValues, formState } = useForm({
-    resolver: zodResolver(
-      statusChangeSchema.safeExtend({
-        dueDate: statusChangeSchema.shape.dueDate.superRefine(createPastDateCheck(order)),
-        photos: uploadedPathsSchema,
-      }),
-    ),
+    resolver: zodResolver(createMoveFormSchema(order)),
     defaultValues: {
       status: move.to,
       version: order.version,
       note: '',
       photos: [],
-      ...(isQuote && { quotePkr: String(order.quotePkr ?? ''), dueDate: defaultDueDate }),
+      ...(isQuote && {
+        quotePkr: String(order.quotePkr ?? ''),
+        dueDate: getDefaultDueDate(order, getShopToday(order)),
+      }),
     },
   });
 
   function closeSheet(): void {
-    getLocalUris(getValues('photos')).forEach((uri) => void deletePhoto(uri));
+    getLocalUris(getValues('photos')).forEach((uri) => void photos.deletePhoto(uri));
     onClose();
   }
 
   const change = useOrderChange(order.id, closeSheet);
-  const submitMove = handleSubmit(({ photos, ...fields }) =>
-    change.run({ ...fields, version: order.version, photoUrl: photos[0] }),
-  );
+  // The customer may add measurements while the sheet is open, which must not void the form.
+  const submitMove = handleSubmit((fields) => change.run({ ...fields, version: order.version }));
 
   return (
     <Sheet visible title={title} isDirty={formState.isDirty} onClose={closeSheet}>
       <AppText variant="small" tone="inkSoft">
         {message}
       </AppText>
-      {isQuote && (
-        <>
-          <FormTextField
-            control={control}
-            name="quotePkr"
-            label="Price"
-            prefix="Rs"
-            inputMode="numeric"
-          />
-          <Controller
-            control={control}
-            name="dueDate"
-            render={({ field, fieldState }) => (
-              <DateField
-                label="Due date"
-                placeholder="Optional"
-                value={field.value ?? null}
-                minimumDate={today}
-                hint={
-                  order.wantedBy
-                    ? `The customer wants it by ${formatWeekdayDate(order.wantedBy)}.`
-                    : undefined
-                }
-                error={fieldState.error?.message}
-                onChange={field.onChange}
-                // The server fills an empty date with the default, so clearing it would mislead.
-                onClear={defaultDueDate ? undefined : () => field.onChange(null)}
-              />
-            )}
-          />
-        </>
-      )}
-      <FormTextField
-        control={control}
-        name="note"
-        label="Note"
-        placeholder="Optional"
-        maxLength={LIMITS.noteLength}
-        multiline
-      />
-      <Controller
-        control={control}
-        name="photos"
-        render={({ field, fieldState }) => (
-          <PhotoField
-            label="Photo"
-            maxCount={1}
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      {isQuote && <QuoteFields control={control} order={order} />}
+      <NoteFields control={control} startsCollapsed={isQuote || move.to === 'delivered'} />
       <OfflineBanner detail="You can send this when you’re back." />
       <Button
         label={submitLabel}

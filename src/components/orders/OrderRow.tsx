@@ -4,6 +4,7 @@ import { getStageRange, type OrderParty } from '../../../domain/orderMoves';
 import type { OrderSummary } from '../../../domain/orders';
 import { formatRupees, STATUS_LABELS } from '../../../domain/orderText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useStyles } from '../../hooks/useStyles';
 import { formatAge, formatDate } from '../../utils/formatDate';
 import { CATEGORY_LABELS, CATEGORY_SHORT_LABELS } from '../../utils/labels';
@@ -24,16 +25,15 @@ const createStyles = defineStyles(({ colors, spacing, radii }) => ({
   photo: { width: 48, height: 48 },
   text: { flex: 1, gap: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  garment: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   fill: { flex: 1 },
   progress: { flexDirection: 'row', gap: 3 },
-  segment: { flex: 1, height: 4, borderRadius: radii.pill, backgroundColor: colors.sunken },
+  segment: { flex: 1, height: 4, borderRadius: radii.pill, backgroundColor: colors.hairline },
   filledSegment: { backgroundColor: colors.brand },
 }));
 
-function describeGarment({ category, description }: OrderSummary): string {
-  return description
-    ? `${CATEGORY_SHORT_LABELS[category]} · ${description}`
-    : CATEGORY_LABELS[category];
+function formatCategory({ category, description }: OrderSummary): string {
+  return description ? `${CATEGORY_SHORT_LABELS[category]} ·` : CATEGORY_LABELS[category];
 }
 
 /** The one fact about the order that matters most to `party` at its stage. */
@@ -49,7 +49,8 @@ function getHighlight(order: OrderSummary, party: OrderParty): { label: string; 
       label: wantedBy ? `Wanted by ${formatDate(wantedBy)}` : 'No date asked for',
       tone: 'inkSoft',
     };
-  return describeDueState(order) ?? { label: price, tone: 'inkSoft' };
+  const dueState = describeDueState(order);
+  return dueState?.isUrgent ? dueState : { label: dueState?.label ?? price, tone: 'inkSoft' };
 }
 
 export function OrderRow({
@@ -61,6 +62,7 @@ export function OrderRow({
 }): ReactElement {
   const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
+  const now = useCurrentMinute();
   const isShop = party === 'shop';
   const highlight = getHighlight(order, party);
   const filledCount = PROGRESS_STAGES.indexOf(order.status);
@@ -90,10 +92,22 @@ export function OrderRow({
             </AppText>
             <Badge label={STATUS_LABELS[order.status]} tone={STATUS_TONES[order.status]} />
           </View>
-          <AppText variant="caption" tone="inkSoft" numberOfLines={1}>
-            {!isShop && `#${order.number} · `}
-            {describeGarment(order)}
-          </AppText>
+          <View style={styles.garment}>
+            <AppText variant="caption" tone="inkSoft">
+              {!isShop && `#${order.number} · `}
+              {formatCategory(order)}
+            </AppText>
+            {/* A text of its own, so that Urdu is truncated at its end. */}
+            <AppText
+              variant="caption"
+              tone="inkSoft"
+              align="left"
+              numberOfLines={1}
+              style={styles.fill}
+            >
+              {order.description}
+            </AppText>
+          </View>
         </View>
       </View>
       {filledCount >= 0 && (
@@ -111,7 +125,7 @@ export function OrderRow({
           {highlight.label}
         </AppText>
         <AppText variant="caption" tone="inkFaint">
-          {formatAge(order.updatedAt)}
+          {formatAge(order.updatedAt, now)}
         </AppText>
       </View>
     </Card>

@@ -43,7 +43,7 @@ export function StatusCard({ order, party, buttons }: StatusCardProps): ReactEle
           <AppText role="heading" variant="header" style={styles.title}>
             {STATUS_LABELS[order.status]}
           </AppText>
-          {dueState && <Badge {...dueState} />}
+          {dueState && <Badge label={dueState.label} tone={dueState.tone} />}
         </View>
         <AppText variant="small" tone="inkSoft">
           {describeStatus(order, party)}

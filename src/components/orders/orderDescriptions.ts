@@ -28,12 +28,15 @@ function formatDueDate(dueDate: string, daysLeft: number): string {
   return daysLeft <= MAX_COUNTDOWN_DAYS ? `Due in ${daysLeft} days` : `Due ${formatDate(dueDate)}`;
 }
 
-export function describeDueState(order: OrderSummary): { label: string; tone: Tone } | null {
+export function describeDueState(
+  order: OrderSummary,
+): { label: string; tone: Tone; isUrgent: boolean } | null {
   const dueState = getDueState(order, getShopToday(order));
   if (!dueState || !order.dueDate) return null;
   return {
     label: formatDueDate(order.dueDate, dueState.daysLeft),
     tone: URGENCY_TONES[dueState.urgency],
+    isUrgent: dueState.urgency !== 'on_schedule',
   };
 }
 
@@ -53,8 +56,8 @@ function getCustomerDescriptions(order: Order): Record<OrderStatus, string> {
   const canSkipFitting = findMove(order, 'shop', 'ready') !== undefined;
   return {
     requested: `${shop} has your request. It’s their turn to send a price.`,
-    quoted: 'Your turn: check the price and date, then accept to start the work.',
-    accepted: `${shop} will start with the fabric. You accepted the quote.`,
+    quoted: `${shop} sent a quote. Your turn: accept it to start the work.`,
+    accepted: `${shop} has your go-ahead, and will start with the fabric.`,
     fabric_selection:
       order.fabricSource === 'customer'
         ? 'Hand your fabric to the shop if you haven’t yet. Cutting is next.'
@@ -77,7 +80,7 @@ function getCustomerDescriptions(order: Order): Record<OrderStatus, string> {
 function getShopDescriptions(order: Order): Record<OrderStatus, string> {
   const customer = getSubject(order.customerName, 'The customer');
   return {
-    requested: 'Your turn: send a price, or decline the request.',
+    requested: 'Your turn: send a price, or decline below.',
     quoted: `${customer} has your quote. It’s their turn to accept.`,
     accepted: `${customer} accepted your quote. Your turn: start with the fabric.`,
     fabric_selection: 'Advance when the fabric is in hand and cutting starts.',

@@ -26,6 +26,7 @@ export type OrderButton = ComponentProps<typeof Button>;
 interface OrderButtons {
   mainButton: OrderButton | undefined;
   otherButtons: OrderButton[];
+  destructiveButton?: OrderButton;
   /** The open sheet or dialog. Render this anywhere in the screen. */
   prompt?: ReactNode;
 }
@@ -46,7 +47,6 @@ function useActiveOrderButtons(order: Order, party: OrderParty): OrderButtons {
     return {
       label: ACTION_LABELS[move.action],
       disabled,
-      ...(isDestructiveMove(move) && { variant: 'dangerSecondary' }),
       onPress: () =>
         isOneTapMove(move)
           ? change.run({ status: move.to, version: order.version })
@@ -65,7 +65,8 @@ function useActiveOrderButtons(order: Order, party: OrderParty): OrderButtons {
     );
   }
 
-  const mainMove = moves.find((move) => !isDestructiveMove(move));
+  const [mainMove, ...otherMoves] = moves.filter((move) => !isDestructiveMove(move));
+  const destructiveMove = moves.find(isDestructiveMove);
   const otherButtons: OrderButton[] = [];
   if (mainMove?.action === 'advance' && isOneTapMove(mainMove)) {
     otherButtons.push({
@@ -81,11 +82,12 @@ function useActiveOrderButtons(order: Order, party: OrderParty): OrderButtons {
       onPress: () => setPromptTarget('due_date'),
     });
   }
-  otherButtons.push(...moves.filter((move) => move !== mainMove).map(createMoveButton));
+  otherButtons.push(...otherMoves.map(createMoveButton));
 
   return {
     mainButton: mainMove && { ...createMoveButton(mainMove), busy: change.isPending },
     otherButtons,
+    destructiveButton: destructiveMove && createMoveButton(destructiveMove),
     prompt: renderPrompt(),
   };
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Order } from '../../../domain/orders';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { DetailHeader } from '../../components/DetailHeader';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { OrderActionBar } from '../../components/orders/OrderActionBar';
@@ -21,7 +22,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 
 function OrderView({ order, loadState }: { order: Order; loadState: LoadState }): ReactElement {
   const party = useCurrentUser().id === order.customerId ? 'customer' : 'shop';
-  const { mainButton, otherButtons, prompt } = useOrderButtons(order, party);
+  const { mainButton, otherButtons, destructiveButton, prompt } = useOrderButtons(order, party);
   // A customer comes for the progress, and a tailor for the garment and its measurements.
   return (
     <>
@@ -37,6 +38,7 @@ function OrderView({ order, loadState }: { order: Order; loadState: LoadState })
         <RequestCard order={order} party={party} />
         <SnapshotCard order={order} party={party} />
         {party === 'shop' && <OrderTimeline order={order} />}
+        {destructiveButton && <Button variant="dangerSecondary" {...destructiveButton} />}
       </ScreenBody>
       <OrderActionBar order={order} party={party} mainButton={mainButton} />
       {prompt}

@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useDebounce } from 'use-debounce';
 import type { OrderGroup, OrderSummary } from '../../../domain/orders';
 import { STATUS_LABELS } from '../../../domain/orderText';
@@ -33,6 +34,11 @@ export function OrderInboxScreen({
   const filter = parseFilter(route.params?.filter);
   const group = filter ? getFilterGroup(filter) : selectedGroup;
   const list = useOrderList({ group, filter, q });
+  const listRef = useRef<FlashListRef<OrderSummary>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [group, filter, q]);
 
   function selectGroup(nextGroup: OrderGroup): void {
     setSelectedGroup(nextGroup);
@@ -81,8 +87,7 @@ export function OrderInboxScreen({
       </OrdersHeader>
       <OfflineBanner />
       <PagedList
-        // A new key starts another selection of orders at the top.
-        key={[group, filter, q].join()}
+        ref={listRef}
         list={list}
         header={renderFilters()}
         renderItem={renderOrder}
