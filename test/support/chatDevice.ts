@@ -22,7 +22,7 @@ const TEST_TIMING = {
   maxBackoffMs: 200,
 };
 
-function createAppState() {
+export function createAppState() {
   const foregroundChanges = createEmitter<boolean>();
   const connectivityChanges = createEmitter();
   let isForeground = true;

@@ -22,7 +22,7 @@ interface MessageListProps {
 
 const createStyles = defineStyles(({ colors, spacing, radii, shadows }) => ({
   frame: { flex: 1 },
-  content: { paddingBottom: spacing.md },
+  content: { paddingVertical: spacing.md },
   older: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
   jump: {
     position: 'absolute',

@@ -1,6 +1,7 @@
 import type { Message, Thread } from '../../../domain/chat';
 import type { ServerEvent } from '../../../domain/socketEvents';
 import { createEmitter } from '../../utils/emitter';
+import { waitForDelay } from '../socket/timing';
 import type { ChatContext } from './chatContext';
 import type { ChatClient } from './chatService';
 import { omitKey, type MessageContent, type MessageTarget } from './chatState';
@@ -74,6 +75,10 @@ export function startChatClient(context: ChatContext): ChatClient {
     if (event.type === 'message' && event.message.senderId !== userId)
       void announceMessage(event.message);
     if (event.type === 'thread_changed') syncThread(event.threadId).catch(requestSync);
+    // An error without a `clientId` refuses a read, which the next sync repeats.
+    if (event.type === 'error' && !event.clientId && event.retryAfterMs) {
+      void waitForDelay(event.retryAfterMs, signal).then(requestSync);
+    }
   }
 
   function resumeWhenOpen(): void {

@@ -61,7 +61,8 @@ export function createThreadSync(
       const snapshot = await request();
       if (signal.aborted) return;
       const items = snapshot.items.map(restoreLocalRead);
-      store.setState((state) => mergeThreads(state, { ...snapshot, items }));
+      // The total in `snapshot` predates the local reads, so they are merged after it.
+      store.setState((state) => mergeThreads(mergeThreads(state, snapshot), { items }));
       items.forEach(messages.applyThread);
       concurrentEvents.forEach(applyEvent);
     } finally {

@@ -1,0 +1,46 @@
+import { expect, it } from 'vitest';
+import { createCustomer, createOrder, createParties } from '../../support/factories';
+import { setUpTestServer } from '../../support/setUpTestServer';
+import { openDevice, pollValue } from './testDevice';
+
+const server = setUpTestServer();
+
+function getDeviceTokens(account) {
+  return server.db.query('SELECT token, platform FROM device_tokens WHERE user_id = $1', [
+    account.id,
+  ]);
+}
+
+it('registers the same device token after a restart', async () => {
+  const customer = await createCustomer(server);
+  const device = await openDevice(server, customer);
+  await device.push.register(customer.id);
+  const [{ token }] = await getDeviceTokens(customer);
+  await device.stop();
+
+  const restarted = await openDevice(server, customer, { store: device.store });
+  await restarted.push.register(customer.id);
+
+  expect(await getDeviceTokens(customer)).toEqual([{ token, platform: 'android' }]);
+});
+
+it('removes the device token on unregister', async () => {
+  const customer = await createCustomer(server);
+  const { push } = await openDevice(server, customer);
+  await push.register(customer.id);
+
+  await push.unregister();
+
+  expect(await getDeviceTokens(customer)).toEqual([]);
+});
+
+it('delivers a notification over the socket that chat uses', async () => {
+  const parties = await createParties(server);
+  const device = await openDevice(server, parties.owner);
+  const notifications = [];
+  device.push.onNotification((notification) => notifications.push(notification));
+
+  const order = await createOrder(parties);
+
+  await pollValue(() => notifications).toMatchObject([{ kind: 'order_booked', orderId: order.id }]);
+});
