@@ -13,6 +13,11 @@ export function formatDate(date: string, now = new Date()): string {
   return formatWithOptionalYear(date, 'D MMMM', now);
 }
 
+/** "20 Sep". */
+export function formatShortDate(date: string, now = new Date()): string {
+  return formatWithOptionalYear(date, 'D MMM', now);
+}
+
 /** "Fri 5 March". */
 export function formatWeekdayDate(date: string, now = new Date()): string {
   return formatWithOptionalYear(date, 'ddd D MMMM', now);
@@ -29,7 +34,7 @@ export function formatDay(timestamp: string, now = new Date()): string {
   if (daysAgo === 0) return 'Today';
   if (daysAgo === 1) return 'Yesterday';
   if (daysAgo > 1 && daysAgo < 7) return dayjs(timestamp).format('dddd');
-  return formatWithOptionalYear(timestamp, 'D MMM', now);
+  return formatShortDate(timestamp, now);
 }
 
 /** "Today, 11:05 am" or "18 Feb, 4:10 pm". */
