@@ -1,6 +1,12 @@
 import sharp from 'sharp';
 import { PHOTOS_DENIED_KEY } from '../../dev/browser/browserPhotoPlatform';
-import { createImage, createShopOwner, uploadImage } from '../support/factories';
+import {
+  createCustomer,
+  createImage,
+  createShopOwner,
+  decideOnShop,
+  uploadImage,
+} from '../support/factories';
 import { getBody } from '../support/httpClient';
 import { expect, test } from './support/fixtures';
 import { choosePhotos } from './support/photos';
@@ -92,4 +98,23 @@ test('a denied photo permission offers the settings', async ({ server, openApp }
 
   const dialog = page.getByRole('dialog', { name: 'Allow access to photos' });
   await expect(dialog.getByRole('button', { name: 'Open settings' })).toBeVisible();
+});
+
+test('the viewer opens at the photo that was swiped to', async ({ server, openApp }) => {
+  const owner = await createShopOwner(server);
+  const photoUrls = [await uploadImage(owner), await uploadImage(owner)];
+  await getBody(owner.put('/shops/mine', { ...owner.shop, photoUrls }));
+  await decideOnShop(server, owner.shop.id, 'approve');
+  const page = await openApp({
+    account: await createCustomer(server),
+    path: `/shops/${owner.shop.id}`,
+  });
+
+  await page.getByRole('button', { name: 'photo 1 of 2' }).hover({ position: { x: 360, y: 100 } });
+  await page.mouse.down();
+  await page.mouse.move(40, 170, { steps: 8 });
+  await page.mouse.up();
+  await page.getByRole('button', { name: 'photo 2 of 2' }).click();
+
+  await expect(page.getByRole('dialog', { name: 'Photo viewer' })).toContainText('2 / 2');
 });

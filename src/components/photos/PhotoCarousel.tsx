@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { useStyles } from '../../hooks/useStyles';
@@ -8,7 +8,7 @@ import { Touchable } from '../Touchable';
 import { Photo } from './Photo';
 import { PhotoCounter } from './PhotoCounter';
 import { PhotoViewer } from './PhotoViewer';
-import { configureSwipe } from './swipeGesture';
+import { configureSwipe, MIN_SWIPE_DISTANCE } from './swipeGesture';
 
 interface PhotoCarouselProps {
   paths: string[];
@@ -37,6 +37,13 @@ export function PhotoCarousel({
   const styles = useStyles(createStyles);
   const [currentIndex, setCurrentIndex] = useState(0);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+  const pressStartX = useRef(0);
+
+  function openViewer(index: number, pressEndX: number): void {
+    // The slide moves with the pointer, so a swipe can also end as a press.
+    if (Math.abs(pressEndX - pressStartX.current) > MIN_SWIPE_DISTANCE) return;
+    setViewerIndex(index);
+  }
 
   if (paths.length === 0) {
     return (
@@ -57,7 +64,10 @@ export function PhotoCarousel({
         renderItem={({ item, index }) => (
           <Touchable
             aria-label={`${label}, photo ${index + 1} of ${paths.length}`}
-            onPress={() => setViewerIndex(index)}
+            onPressIn={(event) => {
+              pressStartX.current = event.nativeEvent.pageX;
+            }}
+            onPress={(event) => openViewer(index, event.nativeEvent.pageX)}
             style={styles.slide}
           >
             <Photo

@@ -29,7 +29,7 @@ export function ShopSetupScreen({ navigation }: TabScreenProps<'ShopSetup'>): Re
           )
         }
       />
-      <OfflineBanner detail="You can keep editing, and save when you’re back." />
+      <OfflineBanner detail="You can save when you’re back." />
       <ResourceView resource={resource}>{(data) => <ShopForm shop={data} />}</ResourceView>
     </Screen>
   );

@@ -4,7 +4,7 @@ import { compressPhoto } from './compressPhoto';
 
 export type PhotoRejection = 'unreadable' | 'tooLarge';
 
-export type PickResult =
+type PickResult =
   | { status: 'denied' }
   /** Both lists are empty if the user cancelled. */
   | { status: 'picked'; localUris: string[]; rejections: PhotoRejection[] };
