@@ -29,13 +29,11 @@ const MAP_SHOP_COUNT = 500;
 const LIST_PAGE_SIZES: PageSizes = {
   minItemCount: 20,
   firstRequestLimit: 80,
-  nextRequestLimit: 250,
 };
 const MAP_PAGE_SIZES: PageSizes = {
   // One more than the map shows, which tells whether more are in range.
   minItemCount: MAP_SHOP_COUNT + 1,
   firstRequestLimit: LIMITS.pageSize,
-  nextRequestLimit: LIMITS.pageSize,
 };
 
 // For a shop exactly on a cell's edge, the two distances can differ by a rounding error.

@@ -21,12 +21,10 @@ import {
 const TOP_RATED_PAGE_SIZES: PageSizes = {
   minItemCount: 20,
   firstRequestLimit: 60,
-  nextRequestLimit: 150,
 };
 const TRENDING_PAGE_SIZES: PageSizes = {
   minItemCount: TRENDING_SHOP_COUNT,
   firstRequestLimit: 20,
-  nextRequestLimit: 60,
 };
 
 function searchRanked(

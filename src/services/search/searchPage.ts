@@ -1,3 +1,4 @@
+import { LIMITS } from '../../../domain/limits';
 import type { NearbyShop, SearchCriteria } from './searchCriteria';
 
 /** The whole state of a search. It is never mutated, so a failed page can be requested again. */
@@ -24,7 +25,6 @@ export interface PageSizes {
   /** A page has at least this many items, unless the search ends or pauses. */
   minItemCount: number;
   firstRequestLimit: number;
-  nextRequestLimit: number;
 }
 
 export interface SearchOptions {
@@ -43,6 +43,11 @@ export function createFirstCursor(cells: string[]): SearchCursor {
   return { cells, pendingShops: [], checkedShopCount: 0 };
 }
 
+/** Grows by half with each request: the first is quick, and a long search takes few round trips. */
+function getRequestLimit({ firstRequestLimit }: PageSizes, cursor: SearchCursor): number {
+  return Math.min(LIMITS.pageSize, firstRequestLimit + Math.floor(cursor.checkedShopCount / 2));
+}
+
 /** Repeats `loadStep` from `startCursor` until the page is full, or the search ends or pauses. */
 export async function fillPage(
   criteria: SearchCriteria,
@@ -54,8 +59,7 @@ export async function fillPage(
   const items: NearbyShop[] = [];
   let cursor = startCursor;
   for (let requestCount = 1; ; requestCount++) {
-    const limit = cursor.serverCursor ? pageSizes.nextRequestLimit : pageSizes.firstRequestLimit;
-    const step = await loadStep(cursor, limit);
+    const step = await loadStep(cursor, getRequestLimit(pageSizes, cursor));
     items.push(...step.items);
     if (!step.nextCursor || items.length >= pageSizes.minItemCount) {
       return { ...step, items, isPaused: false };
