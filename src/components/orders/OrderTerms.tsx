@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import type { OrderParty } from '../../../domain/orderMoves';
 import type { Order } from '../../../domain/orders';
 import { formatRupees } from '../../../domain/orderText';
-import { formatDate } from '../../utils/formatDate';
+import { formatShortDate } from '../../utils/formatDate';
 import { StatRow, type Stat } from '../StatRow';
 import { DELIVERY_LABELS } from './orderDescriptions';
 
 function getDateStat({ dueDate, wantedBy }: Order): Stat {
-  if (dueDate) return { value: formatDate(dueDate), label: 'due date' };
-  if (wantedBy) return { value: formatDate(wantedBy), label: 'wanted by' };
+  if (dueDate) return { value: formatShortDate(dueDate), label: 'due date' };
+  if (wantedBy) return { value: formatShortDate(wantedBy), label: 'wanted by' };
   return { value: 'Not set', label: 'due date' };
 }
 
