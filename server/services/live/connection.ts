@@ -17,16 +17,17 @@ export class Connection {
     private readonly stream: Duplex,
   ) {
     webSocket.on('pong', () => (this.hasAnsweredPing = true));
+    // The library's automatic pongs also fill the buffer.
+    webSocket.on('ping', () => this.dropIfSlow());
   }
 
   isOpen(): boolean {
     return this.webSocket.readyState === WebSocket.OPEN;
   }
 
-  /** Drops a slow reader, which catches up by `seq` when it reconnects. */
   sendEvent(event: ServerEvent): void {
+    this.dropIfSlow();
     if (!this.isOpen()) return;
-    if (this.webSocket.bufferedAmount > MAX_BUFFERED_BYTES) return this.webSocket.terminate();
     // The events of one batch leave in one system call.
     if (this.stream.writableCorked === 0) {
       this.stream.cork();
@@ -44,5 +45,10 @@ export class Connection {
 
   close(code: number): void {
     this.webSocket.close(code);
+  }
+
+  /** A dropped reader catches up by `seq` when it reconnects. */
+  private dropIfSlow(): void {
+    if (this.webSocket.bufferedAmount > MAX_BUFFERED_BYTES) this.webSocket.terminate();
   }
 }

@@ -69,13 +69,18 @@ export async function startSocketServer(
     for (const connection of registry.listAll()) connection.close(code);
   }
 
-  async function authenticateUpgrade(request: IncomingMessage, stream: Duplex): Promise<Session> {
+  async function authenticateUpgrade(
+    request: IncomingMessage,
+    stream: Duplex,
+  ): Promise<Session | Refusal> {
     const handshake: Handshake = { stream, endedSessionIds: [] };
     handshakes.add(handshake);
     try {
       const session = await authenticateToken(services, getAccessToken(request));
-      if (handshake.endedSessionIds.includes(session.id)) throw createUnauthorizedRefusal();
-      return session;
+      return handshake.endedSessionIds.includes(session.id) ? createUnauthorizedRefusal() : session;
+    } catch (error) {
+      if (!(error instanceof Refusal)) logger.error({ err: error }, 'Socket upgrade failed');
+      return convertToRefusal(error);
     } finally {
       handshakes.delete(handshake);
     }
@@ -95,7 +100,7 @@ export async function startSocketServer(
   httpServer.on('upgrade', async (request, stream, head) => {
     stream.on('error', ignoreSocketError);
     if (!listener.isConnected()) return void stream.destroy();
-    const result = await authenticateUpgrade(request, stream).catch(convertToRefusal);
+    const result = await authenticateUpgrade(request, stream);
     // A refusal also completes the upgrade: clients can read a close code but not an HTTP status.
     webSocketServer.handleUpgrade(request, stream, head, (webSocket) => {
       webSocket.on('error', ignoreSocketError);
