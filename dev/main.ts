@@ -8,6 +8,7 @@ import { createLogger } from '../server/services/logger';
 import { createDatabaseIfMissing, getDevelopmentDatabaseUrl } from './database';
 import { startMailbox } from './mailbox';
 import { findFreePort } from './ports';
+import { seedSampleData } from './seed/seedSampleData';
 import { TEST_LOGINS } from './testLogins';
 import { startWebBundler, waitForFirstBundle } from './webBundler';
 
@@ -53,8 +54,9 @@ async function runDevelopment(): Promise<void> {
   const apiUrl = server.url.replace('0.0.0.0', '127.0.0.1');
   const bundler = startWebBundler(webPort, { apiUrl, mailboxUrl: mailbox.url });
   process.on('exit', () => bundler.kill());
+  const startup = Promise.all([seedSampleData(server.services), waitForFirstBundle(webUrl)]);
   await Promise.all([
-    waitForFirstBundle(webUrl).then(() => printWelcome(webUrl, server.url)),
+    startup.then(() => printWelcome(webUrl, server.url)),
     once(bundler, 'exit').then(([exitCode]) => {
       throw new ConfigurationError(`Expo stopped with exit code ${exitCode}.`);
     }),

@@ -38,7 +38,12 @@ function launchApp(settings = {}) {
   return Root().props.services;
 }
 
-beforeEach(() => mockKeychain.clear());
+beforeEach(() => {
+  mockKeychain.clear();
+  // A session opens the socket, which starts its timers.
+  jest.useFakeTimers();
+  globalThis.WebSocket = jest.fn(() => ({ addEventListener: jest.fn(), close: jest.fn() }));
+});
 
 test('a missing server address names the setting', () => {
   expect(() => launchApp({ apiUrl: undefined })).toThrow('Set API_URL');
