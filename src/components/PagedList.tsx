@@ -14,7 +14,10 @@ import { SkeletonList } from './Skeleton';
 // By default FlashList anchors the first visible row, which hides rows added above it.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
-interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData'> {
+interface PagedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'getItemType' | 'extraData' | 'contentContainerStyle'
+> {
   list: PagedItems<Item>;
   renderItem: (item: Item, index: number) => ReactElement;
   empty: ReactNode;
