@@ -90,7 +90,7 @@ test('Retry after a lost response makes one order and one notification', async (
   expect(await getAllItems(parties.owner, '/notifications')).toHaveLength(1);
 });
 
-test('a draft edited after a lost response opens the existing order, and is then cleared', async ({
+test('a draft edited after a lost response opens the existing order, and keeps the edits', async ({
   server,
   openApp,
 }) => {
@@ -107,7 +107,18 @@ test('a draft edited after a lost response opens the existing order, and is then
   await expectStage(page, 'Requested');
   expect(await getAllItems(parties.customer, '/orders')).toHaveLength(1);
   await page.goto(formUrl);
-  await expect(page.getByLabel('What should be made?')).toHaveValue('');
+  await expect(page.getByLabel('What should be made?')).toHaveValue('With a dupatta');
+});
+
+test('a sent booking leaves no draft behind', async ({ server, openApp }) => {
+  const page = await openBookingForm(openApp, await createParties(server));
+  const formUrl = page.url();
+  await getButton(page, 'Send request').click();
+  await expectStage(page, 'Requested');
+
+  await page.goto(formUrl);
+
+  await expect(page.getByRole('radio', { name: 'Bridal' })).not.toBeChecked();
 });
 
 test('a fully booked shop says so, and a date that has passed there is refused', async ({
@@ -165,7 +176,7 @@ test('booking is disabled while offline, and says why', async ({ server, openApp
   const page = await openBookingForm(openApp, await createParties(server));
 
   page.goOffline();
-  await expect(page.getByText('Offline. Your draft is kept.')).toBeVisible();
+  await expect(page.getByText('Offline. You can send this when')).toBeVisible();
   await expect(getButton(page, 'Send request')).toBeDisabled();
 
   page.goOnline();

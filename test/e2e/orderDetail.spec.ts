@@ -140,7 +140,7 @@ test('status changes are disabled while offline, and say why', async ({ server, 
 
   page.goOffline();
 
-  await expect(page.getByText('Offline. You can change this order when')).toBeVisible();
+  await expect(page.getByText('Offline. Changes need a connection.')).toBeVisible();
   await expect(getButton(page, 'Advance stage')).toBeDisabled();
   await expect(getButton(page, 'Move due date')).toBeDisabled();
 });

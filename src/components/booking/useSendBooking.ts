@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { Booking, Order } from '../../../domain/orders';
@@ -50,8 +51,7 @@ export function useSendBooking(
     }
   }
 
-  async function openOrder(orderId: string): Promise<void> {
-    await draft.discardValues(form.getValues());
+  function openOrder(orderId: string): void {
     if (navigation.isFocused()) navigation.replace('OrderDetail', { orderId });
   }
 
@@ -59,14 +59,20 @@ export function useSendBooking(
     // A refusal can mean that the chosen profile was deleted on another device.
     invalidates: [['orders'], ['measurements']],
     successMessage: 'Request sent',
-    onSuccess(order) {
+    async onSuccess(order) {
       queryClient.setQueryData(getOrderKey(order.id), order);
-      return openOrder(order.id);
+      await draft.discardValues(form.getValues());
+      openOrder(order.id);
     },
     async onError(error) {
       if (error instanceof ApiError && error.orderId) {
-        await openOrder(error.orderId);
-        showToast(error.message, { type: 'info', detail: 'Tell the shop about them in chat.' });
+        // The edits may describe another garment, so they stay as the draft of a new booking.
+        await draft.writeValues({ ...form.getValues(), clientId: randomUUID() });
+        openOrder(error.orderId);
+        showToast(error.message, {
+          type: 'info',
+          detail: 'They are kept in your draft, and were not sent.',
+        });
         return;
       }
       setIsUnconfirmed(error instanceof ApiError && error.status === null);

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { LIMITS } from '../../../domain/limits';
 import {
   looksLikeInches,
+  MEASUREMENT_FIELDS,
   measurementProfileSchema,
   type MeasurementField,
   type MeasurementProfile,
@@ -59,7 +60,7 @@ export function MeasurementForm({ profile }: { profile?: MeasurementProfile }): 
   });
   const {
     control,
-    formState: { isDirty, isSubmitted },
+    formState: { isDirty },
   } = form;
   const unit = useWatch({ control, name: 'unit' });
   const { discardDialog, allowLeave } = useLeaveGuard(isDirty);
@@ -96,9 +97,10 @@ export function MeasurementForm({ profile }: { profile?: MeasurementProfile }): 
     form.reset(unitSwitch.after, {
       keepDefaultValues: true,
       keepIsSubmitted: true,
+      keepTouched: true,
       keepFieldsRef: true,
     });
-    if (isSubmitted) void form.trigger();
+    void form.trigger(MEASUREMENT_FIELDS);
   }
 
   function relabelAsInches(): void {

@@ -66,7 +66,7 @@ export function MeasurementsScreen({ navigation }: TabScreenProps<'Measurements'
               <EmptyState
                 icon="body-outline"
                 title="No measurements yet"
-                hint="Save them once for yourself or your family, then share them with any tailor when you book."
+                hint="Save them once for you and your family, then share them with any tailor."
                 action={{ label: 'Add your first profile', onPress: addProfile }}
               />
             )}

@@ -55,7 +55,7 @@ export function BookOrderScreen({
   return (
     <Screen>
       <DetailHeader title="Book order" />
-      <OfflineBanner detail="Your draft is kept. Send it when you’re back." />
+      <OfflineBanner detail="You can send this when you’re back." />
       <ResourceView resource={shopResource}>{renderForm}</ResourceView>
     </Screen>
   );

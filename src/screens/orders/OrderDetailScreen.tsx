@@ -53,7 +53,7 @@ export function OrderDetailScreen({ route }: StackScreenProps<'OrderDetail'>): R
   return (
     <Screen>
       <DetailHeader title={resource.data ? `Order #${resource.data.number}` : 'Order'} />
-      <OfflineBanner detail="You can change this order when you’re back." />
+      <OfflineBanner detail="Changes need a connection." />
       <ResourceView resource={resource}>
         {(order) => <OrderView order={order} loadState={resource} />}
       </ResourceView>
