@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getLocalWeekday, type Weekday } from '../../../domain/hours';
+import { getLocalWeekday, WEEKDAYS_FROM_MONDAY, type Weekday } from '../../../domain/hours';
 import type { ShopCard } from '../../../domain/shops';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useStyles } from '../../hooks/useStyles';
@@ -9,8 +9,6 @@ import { WEEKDAY_LABELS } from '../../utils/labels';
 import { defineStyles } from '../../utils/theme';
 import { AppText, TextSpan } from '../AppText';
 import { Card, CardHeader } from '../Card';
-
-const WEEKDAYS_FROM_MONDAY: Weekday[] = [1, 2, 3, 4, 5, 6, 0];
 
 interface HoursCardProps {
   shop: Pick<ShopCard, 'hours' | 'utcOffsetMinutes'>;

@@ -9,7 +9,6 @@ import { PagedList } from '../PagedList';
 import { RatingCard } from '../reviews/RatingCard';
 import { StarFilter } from '../reviews/StarFilter';
 import { useReviewCards } from '../reviews/useReviewCards';
-import { SkeletonList } from '../Skeleton';
 import { ShopDetails } from './ShopDetails';
 import { ShopSummary } from './ShopSummary';
 
@@ -30,11 +29,19 @@ export function ShopProfileList({
   const { renderReview, overlays } = useReviewCards();
   const listRef = useRef<FlashListRef<Review>>(null);
   const [filterHeight, setFilterHeight] = useState(0);
+  const [minContentHeight, setMinContentHeight] = useState(0);
   const isRated = shop.ratingCount > 0;
 
   function scrollToReviews(): void {
     const list = listRef.current;
     list?.scrollToOffset({ offset: list.getFirstItemOffset() - filterHeight, animated: true });
+  }
+
+  function selectStars(value: Stars | undefined): void {
+    const list = listRef.current;
+    // A shorter list would otherwise clamp the scroll offset and move the filter.
+    if (list) setMinContentHeight(list.getAbsoluteLastScrollOffset() + list.getWindowSize().height);
+    setStars(value);
   }
 
   async function refreshProfile(): Promise<void> {
@@ -48,7 +55,7 @@ export function ShopProfileList({
       <ShopDetails shop={shop} />
       {isRated && (
         <View onLayout={(event) => setFilterHeight(event.nativeEvent.layout.height)}>
-          <StarFilter shop={shop} value={stars} onChange={setStars} />
+          <StarFilter shop={shop} value={stars} onChange={selectStars} />
         </View>
       )}
     </>
@@ -57,7 +64,7 @@ export function ShopProfileList({
     <EmptyState
       icon="star-outline"
       title={`No ${stars}-star reviews`}
-      action={{ label: 'Show all reviews', onPress: () => setStars(undefined) }}
+      action={{ label: 'Show all reviews', onPress: () => selectStars(undefined) }}
     />
   ) : (
     <EmptyState
@@ -74,7 +81,7 @@ export function ShopProfileList({
         list={{ ...reviews, refresh: refreshProfile }}
         header={header}
         empty={empty}
-        skeleton={<SkeletonList count={6} />}
+        contentContainerStyle={{ minHeight: minContentHeight }}
         renderItem={renderReview}
       />
       {overlays}

@@ -14,7 +14,7 @@ export function getDeliveryStats({
 }: Pick<Shop, 'onTimeRate' | 'recentDeliveryCount'>): Stat[] {
   const deliveries = {
     value: recentDeliveryCount.toLocaleString('en-US'),
-    label: `delivered in ${TRENDING_WINDOW_DAYS}\u00a0days`,
+    label: `orders, ${TRENDING_WINDOW_DAYS} days`,
   };
   if (onTimeRate === null) return [deliveries];
   return [{ value: formatOnTimeRate(onTimeRate), label: 'ready on time' }, deliveries];
@@ -23,7 +23,7 @@ export function getDeliveryStats({
 export function getRatingStat({ ratingAvg, ratingCount }: Shop): Stat {
   if (ratingCount === 0) return { value: 'New', label: 'not rated yet' };
   return {
-    value: formatRating(ratingAvg),
-    label: `stars from ${formatCount(ratingCount, 'review')}`,
+    value: `${formatRating(ratingAvg)} stars`,
+    label: formatCount(ratingCount, 'review'),
   };
 }
