@@ -49,7 +49,9 @@ export function useConversation(threadId: string): PagedItems<MessageRow> {
   );
 
   return {
-    ...useResource(['threads', threadId], () => chat.syncThread(threadId).then(() => null)),
+    ...useResource(['threads', 'detail', threadId], () =>
+      chat.syncThread(threadId).then(() => null),
+    ),
     ...useLoadMore(hasOlderMessages(history ?? []), () => chat.loadOlderMessages(threadId)),
     items,
   };

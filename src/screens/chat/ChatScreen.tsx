@@ -1,21 +1,39 @@
 import { useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { threadIdSchema } from '../../../domain/chat';
 import { ChatHeader } from '../../components/chat/ChatHeader';
 import { ClosedThreadBar } from '../../components/chat/ClosedThreadBar';
 import { Composer } from '../../components/chat/Composer';
 import { EmptyConversation } from '../../components/chat/EmptyConversation';
 import { MessageList } from '../../components/chat/MessageList';
+import { DetailHeader } from '../../components/DetailHeader';
+import { EmptyState } from '../../components/EmptyState';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { createScreenStyles } from '../../components/Screen';
+import { createScreenStyles, Screen } from '../../components/Screen';
 import { useChatState } from '../../hooks/useChat';
 import { useChatParty } from '../../hooks/useChatParty';
 import { useConversation } from '../../hooks/useConversation';
 import { useStyles } from '../../hooks/useStyles';
-import type { StackScreenProps } from '../../navigation/routes';
+import type { StackRoutes, StackScreenProps } from '../../navigation/routes';
 
 export function ChatScreen({ route }: StackScreenProps<'Chat'>): ReactElement {
-  const { threadId, orderId } = route.params;
+  // A link can hold any text as the id.
+  if (threadIdSchema.safeParse(route.params.threadId).success)
+    return <Conversation {...route.params} />;
+  return (
+    <Screen>
+      <DetailHeader title="Chat" />
+      <EmptyState
+        icon="chatbubbles-outline"
+        title="We couldn’t find that chat"
+        hint="Go back and open it from Chats."
+      />
+    </Screen>
+  );
+}
+
+function Conversation({ threadId, orderId }: StackRoutes['Chat']): ReactElement {
   const styles = useStyles(createScreenStyles);
   const insets = useSafeAreaInsets();
   const thread = useChatState((state) => state.threads[threadId]);

@@ -11,23 +11,27 @@ export interface ThreadsApi {
   setBlocked(threadId: string, isBlocked: boolean): Promise<void>;
 }
 
+function getThreadPath(threadId: string): string {
+  return `/threads/${encodeURIComponent(threadId)}`;
+}
+
 export function createThreadsApi(http: AxiosInstance): ThreadsApi {
   return {
     listThreads: async (params) => (await http.get('/threads', { params })).data,
     async findThread(threadId) {
       try {
-        return (await http.get(`/threads/${threadId}`)).data;
+        return (await http.get(getThreadPath(threadId))).data;
       } catch (error) {
         if (error instanceof ApiError && error.status === 404) return null;
         throw error;
       }
     },
     listMessages: async (threadId, params) =>
-      (await http.get(`/threads/${threadId}/messages`, { params })).data,
+      (await http.get(`${getThreadPath(threadId)}/messages`, { params })).data,
     async setBlocked(threadId, isBlocked) {
       await http.request({
         method: isBlocked ? 'PUT' : 'DELETE',
-        url: `/threads/${threadId}/block`,
+        url: `${getThreadPath(threadId)}/block`,
       });
     },
   };
