@@ -26,14 +26,14 @@ export class Connection {
   }
 
   sendEvent(event: ServerEvent): void {
-    this.dropIfSlow();
-    if (!this.isOpen()) return;
-    // The events of one batch leave in one system call.
+    // The events of one turn of the event loop leave in one system call, after the writer has
+    // started its next batch.
     if (this.stream.writableCorked === 0) {
+      this.dropIfSlow();
       this.stream.cork();
-      process.nextTick(() => this.stream.uncork());
+      setImmediate(() => this.stream.uncork());
     }
-    this.webSocket.send(JSON.stringify(event));
+    if (this.isOpen()) this.webSocket.send(JSON.stringify(event));
   }
 
   /** Drops the connection if it has not answered the previous call's ping. */
