@@ -11,7 +11,7 @@ const POINTS_PER_DELIVERY = 0.5;
 
 /** Top rated is a Bayesian average: every shop starts with these imaginary reviews. */
 export const RATING_PRIOR = { reviewCount: 5, stars: 4 } as const;
-export const ON_TIME_MIN_ORDER_COUNT = 5;
+const ON_TIME_MIN_ORDER_COUNT = 5;
 
 /** The integer sums from which every score is derived. Only visible reviews count. */
 export interface ShopTally {
@@ -25,7 +25,7 @@ export interface ShopTally {
   onTimeOrderCount: number;
 }
 
-export interface ShopScores {
+interface ShopScores {
   ratingCount: number;
   /** Rounded half up to one decimal; 0 for an unrated shop. */
   ratingAvg: number;
