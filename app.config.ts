@@ -3,7 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = 'pk.turpai.app';
 
 export default function createAppConfig(): ExpoConfig {
-  const { API_URL, ANDROID_MAPS_API_KEY } = process.env;
+  const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
   return {
     name: 'Turpai',
     slug: 'turpai',
@@ -53,8 +53,8 @@ export default function createAppConfig(): ExpoConfig {
           motionUsagePermission: false,
         },
       ],
-      ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAPS_API_KEY }],
+      ['react-native-maps', { androidGoogleMapsApiKey }],
     ],
-    extra: { apiUrl: API_URL, hasAndroidMapsKey: Boolean(ANDROID_MAPS_API_KEY) },
+    extra: { apiUrl: process.env.API_URL, hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey) },
   };
 }

@@ -32,7 +32,9 @@ interface PagedListProps<Item> extends Pick<
 const createStyles = defineStyles(({ spacing }) => ({
   // The gutter is inside each row, so that card shadows are not clipped.
   row: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
-  end: { paddingBottom: spacing.xs },
+  end: { flexGrow: 1, paddingBottom: spacing.xs },
+  // Gives the empty and error states the remaining height, in which they centre themselves.
+  fill: { flexGrow: 1 },
 }));
 
 export function PagedList<Item extends { id: string }>({
@@ -42,6 +44,7 @@ export function PagedList<Item extends { id: string }>({
   skeleton = <SkeletonList />,
   header,
   footer,
+  contentContainerStyle,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const styles = useStyles(createStyles);
@@ -76,6 +79,8 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={
         <View style={[styles.row, styles.end, { marginBottom: insets.bottom }]}>{renderEnd()}</View>
       }
+      ListFooterComponentStyle={styles.fill}
+      contentContainerStyle={[styles.fill, contentContainerStyle]}
       onEndReached={list.hasLoadMoreFailed ? undefined : list.loadMore}
       onEndReachedThreshold={1}
       refreshControl={<PullToRefresh refreshing={list.isRefreshing} onRefresh={list.refresh} />}

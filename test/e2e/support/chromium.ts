@@ -4,11 +4,12 @@ import path from 'node:path';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const directories = process.env.PATH?.split(path.delimiter) ?? [];
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
-    PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+    directories.map((directory) => path.join(directory, name)),
   );
-  const executablePath = CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+  const executablePath =
+    process.env.CHROMIUM_PATH || candidates.find((candidate) => existsSync(candidate));
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
   return executablePath;
 }
