@@ -64,7 +64,9 @@ export function useTrendingShops({
   return { ...loadState, shops: useCachedShops('trending', criteria, data).shops };
 }
 
-export function useMapShops(criteria: SearchCriteria): LoadState & MapShops & Timestamped {
+export function useMapShops(
+  criteria: SearchCriteria,
+): LoadState & MapShops & Timestamped & { isCached: boolean } {
   const { api } = useServices();
   const { data, ...loadState } = useResource(['shops', 'map', criteria], async () =>
     addTimestamp(await searchMapShops(api.search, criteria)),
@@ -73,5 +75,6 @@ export function useMapShops(criteria: SearchCriteria): LoadState & MapShops & Ti
     ...loadState,
     ...useCachedShops('nearest', criteria, data),
     hasMore: data?.hasMore ?? false,
+    isCached: !data,
   };
 }

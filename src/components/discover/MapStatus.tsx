@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
-import { formatCount } from '../../utils/formatNumber';
 import { defineStyles } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 
 interface MapStatusProps {
-  shopCount: number;
-  hasMore: boolean;
+  summary: string;
   isLoading: boolean;
   onSearchHere?: () => void;
 }
@@ -36,15 +34,9 @@ const createStyles = defineStyles(({ colors, radii, shadows, sizes, spacing }) =
   },
 }));
 
-export function MapStatus({
-  shopCount,
-  hasMore,
-  isLoading,
-  onSearchHere,
-}: MapStatusProps): ReactElement {
+export function MapStatus({ summary, isLoading, onSearchHere }: MapStatusProps): ReactElement {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
-  const summary = hasMore ? `Nearest ${shopCount} shown` : formatCount(shopCount, 'shop');
   return (
     <View style={styles.row}>
       <View role="status" aria-live="polite" style={[styles.floating, styles.status]}>

@@ -12,7 +12,7 @@ interface SelectedShopsProps {
 }
 
 const createStyles = defineStyles(({ colors, radii, shadows, spacing }) => ({
-  list: { position: 'absolute', right: 0, bottom: spacing.md, left: 0 },
+  list: { position: 'absolute', right: 0, bottom: -spacing.sm, left: 0 },
   cards: { alignItems: 'flex-end', gap: spacing.sm, padding: spacing.gutter },
   card: {
     borderRadius: radii.md,

@@ -6,7 +6,7 @@ import { useTheme } from '../../hooks/useTheme';
 import type { NearbyShop } from '../../services/search/searchCriteria';
 import { defineStyles } from '../../utils/theme';
 import { AppText } from '../AppText';
-import { Banner } from '../Banner';
+import { IconButton } from '../IconButton';
 import { SegmentedControl } from '../SegmentedControl';
 import { TrendingStrip } from './TrendingStrip';
 
@@ -23,7 +23,8 @@ interface ShopListHeaderProps {
 }
 
 const createStyles = defineStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  spinner: { marginLeft: spacing.sm },
   sort: { marginLeft: 'auto' },
 }));
 
@@ -36,13 +37,25 @@ export function ShopListHeader({
   const { colors } = useTheme();
   const filters = useFilterStore((state) => state.filters);
   const updateFilters = useFilterStore((state) => state.updateFilters);
-  const hasTrending = trendingShops.length > 0;
   return (
     <>
-      {hasTrending && <TrendingStrip shops={trendingShops} onExplain={onExplainRanking} />}
+      {trendingShops.length > 0 && (
+        <TrendingStrip shops={trendingShops} onExplain={onExplainRanking} />
+      )}
       <View style={styles.row}>
         <AppText role="heading" variant="section">{`Within ${filters.radiusKm} km`}</AppText>
-        {isUpdating && <ActivityIndicator aria-label="Updating" color={colors.brand} />}
+        {isUpdating && (
+          <ActivityIndicator aria-label="Updating" color={colors.brand} style={styles.spinner} />
+        )}
+        {!isUpdating && filters.sort === 'rating' && (
+          <IconButton
+            icon="information-circle-outline"
+            label="How Top rated works"
+            variant="plain"
+            tone="inkFaint"
+            onPress={onExplainRanking}
+          />
+        )}
         <SegmentedControl
           label="Sort"
           options={SORT_OPTIONS}
@@ -51,13 +64,6 @@ export function ShopListHeader({
           style={styles.sort}
         />
       </View>
-      {filters.sort === 'rating' && (
-        <Banner
-          tone="brand"
-          message="More reviews count for more."
-          action={{ label: 'Why?', onPress: onExplainRanking }}
-        />
-      )}
     </>
   );
 }

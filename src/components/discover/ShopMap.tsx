@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { getDistanceKm } from '../../../domain/geo';
+import { getDistanceKm, type Position } from '../../../domain/geo';
 import { useOriginStore } from '../../context/DiscoverContext';
 import { useServices } from '../../context/ServicesContext';
 import { useRingCamera } from '../../hooks/useRingCamera';
 import { useTheme } from '../../hooks/useTheme';
-import type { Size } from '../../services/map/mapGeometry';
+import { toScreenPoint, type Size } from '../../services/map/mapGeometry';
 import type { MapMarker, MapRing } from '../../services/map/mapView';
 import type { MapShops } from '../../services/search/nearestSearch';
 import type { NearbyShop } from '../../services/search/searchCriteria';
@@ -18,13 +18,24 @@ import { MapStatus } from './MapStatus';
 import { SelectedShops } from './SelectedShops';
 import { OriginMarker, ShopMarker } from './ShopMarkers';
 
+/** The height at the bottom of the map that a selected shop's card can cover. */
+const CARD_CLEARANCE = 190;
+
 interface ShopMapProps extends MapShops {
+  summary: string;
   ring: MapRing;
   size: Size;
   isLoading: boolean;
 }
 
-export function ShopMap({ shops, hasMore, ring, size, isLoading }: ShopMapProps): ReactElement {
+export function ShopMap({
+  shops,
+  hasMore,
+  summary,
+  ring,
+  size,
+  isLoading,
+}: ShopMapProps): ReactElement {
   const { MapView } = useServices();
   const { isDark } = useTheme();
   const chooseMapPosition = useOriginStore((state) => state.chooseMapPosition);
@@ -33,6 +44,12 @@ export function ShopMap({ shops, hasMore, ring, size, isLoading }: ShopMapProps)
   const findClusters = useMemo(() => createClusterFinder(shops), [shops]);
   const areas = useMemo(() => getShopAreas(shops), [shops]);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
+
+  function selectShops(ids: string[], position: Position): void {
+    setSelectedIds(ids);
+    const isBehindCard = toScreenPoint(position, { camera, size }).y > size.height - CARD_CLEARANCE;
+    if (isBehindCard) moveCamera({ ...camera, center: position });
+  }
 
   function createMarker({
     position,
@@ -48,7 +65,7 @@ export function ShopMap({ shops, hasMore, ring, size, isLoading }: ShopMapProps)
       view: <ShopMarker shopCount={ids.length} isSelected={isSelected} />,
       button: {
         label: onlyShop?.name ?? formatCount(ids.length, 'shop'),
-        onPress: () => (expandedCamera ? moveCamera(expandedCamera) : setSelectedIds(ids)),
+        onPress: () => (expandedCamera ? moveCamera(expandedCamera) : selectShops(ids, position)),
       },
     };
   }
@@ -74,8 +91,7 @@ export function ShopMap({ shops, hasMore, ring, size, isLoading }: ShopMapProps)
         onPress={clearSelection}
       />
       <MapStatus
-        shopCount={shops.length}
-        hasMore={hasMore}
+        summary={summary}
         isLoading={isLoading}
         onSearchHere={canSearchHere ? () => chooseMapPosition(camera.center) : undefined}
       />

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useOrigin } from '../../context/DiscoverContext';
 import { useMapShops } from '../../hooks/useShopSearch';
 import type { SearchCriteria } from '../../services/search/searchCriteria';
+import { formatCount } from '../../utils/formatNumber';
 import { ErrorState } from '../ErrorState';
 import { MapFrame } from '../map/MapFrame';
 import { ScreenBody } from '../Screen';
@@ -17,9 +18,12 @@ interface ShopMapViewProps {
 const styles = StyleSheet.create({ map: { flex: 1 } });
 
 export function ShopMapView({ criteria, empty }: ShopMapViewProps): ReactElement {
-  const { shops, hasMore, fetchedAt, isLoading, error, refresh } = useMapShops(criteria);
+  const { shops, hasMore, isCached, fetchedAt, isLoading, error, refresh } = useMapShops(criteria);
   const isExploringMap = useOrigin()?.source === 'map';
   const ring = { center: criteria.origin, radiusKm: criteria.radiusKm };
+  const summary = hasMore
+    ? `Nearest ${shops.length} shown`
+    : formatCount(shops.length, isCached ? 'saved shop' : 'shop');
 
   function renderBody(): ReactElement {
     const isEmpty = shops.length === 0 && !isLoading;
@@ -34,7 +38,14 @@ export function ShopMapView({ criteria, empty }: ShopMapViewProps): ReactElement
     return (
       <MapFrame role="group" aria-label="Map of shops" style={styles.map}>
         {(size) => (
-          <ShopMap shops={shops} hasMore={hasMore} ring={ring} size={size} isLoading={isLoading} />
+          <ShopMap
+            shops={shops}
+            hasMore={hasMore}
+            summary={summary}
+            ring={ring}
+            size={size}
+            isLoading={isLoading}
+          />
         )}
       </MapFrame>
     );

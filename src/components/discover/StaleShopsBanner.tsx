@@ -11,6 +11,11 @@ interface StaleShopsBannerProps {
   onRetry: () => void;
 }
 
+function describeAge(fetchedAt: string, now: Date): string {
+  const age = formatAge(fetchedAt, now).replace(/^(Just|Yesterday)/, (word) => word.toLowerCase());
+  return `Shops last updated ${age}.`;
+}
+
 /** Gives the age of the shown shops when they cannot be updated. */
 export function StaleShopsBanner({
   fetchedAt,
@@ -19,7 +24,7 @@ export function StaleShopsBanner({
 }: StaleShopsBannerProps): ReactNode {
   const isOffline = useIsOffline();
   const now = useCurrentMinute();
-  const age = fetchedAt && `Last updated: ${formatAge(fetchedAt, now)}.`;
+  const age = fetchedAt && describeAge(fetchedAt, now);
   if (isOffline) return <OfflineBanner detail={age} />;
   if (!age || !hasFailed) return null;
   return (

@@ -8,7 +8,7 @@ import { Badge } from '../Badge';
 import { MapFrame } from './MapFrame';
 import { PinMarker } from './PinMarker';
 
-const ZOOM = 14;
+const ZOOM = 13.9;
 const WALKING_RADIUS_KM = 0.5;
 
 interface PinMapProps {
@@ -16,9 +16,14 @@ interface PinMapProps {
   areaLabel?: string;
 }
 
-const createStyles = defineStyles(({ radii, spacing }) => ({
+const createStyles = defineStyles(({ colors, radii, spacing }) => ({
   frame: { height: 208, borderRadius: radii.sm, pointerEvents: 'none' },
-  caption: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+  caption: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    backgroundColor: colors.surface,
+  },
 }));
 
 /** A still map of one position. Touches pass through it, so the page scrolls. */

@@ -21,7 +21,9 @@ export const deviceLocationPlatform: LocationPlatform = {
     return toPosition(location);
   },
   async getLastKnownPosition({ maxLastKnownAgeMs }) {
-    const location = await Location.getLastKnownPositionAsync({ maxAge: maxLastKnownAgeMs });
+    // On iOS `maxAge` is not nullable, so the key is omitted instead of undefined.
+    const options = maxLastKnownAgeMs === undefined ? {} : { maxAge: maxLastKnownAgeMs };
+    const location = await Location.getLastKnownPositionAsync(options);
     return location && toPosition(location);
   },
 };

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../../../domain/dates';
 import type { Position } from '../../../domain/geo';
 
 export type LocationFailure = 'denied' | 'unavailable';
-export type LocationResult = { status: 'found'; position: Position } | { status: LocationFailure };
+type LocationResult = { status: 'found'; position: Position } | { status: LocationFailure };
 
 interface LocationOptions {
   /** Whether the system may ask for the permission, or to switch location on. */
@@ -51,7 +51,8 @@ export function createLocationService(platform: LocationPlatform): LocationServi
         const position =
           (await waitForFix(options)) ?? (await platform.getLastKnownPosition(options));
         return position ? { status: 'found', position } : { status: 'unavailable' };
-      } catch {
+      } catch (error) {
+        console.warn(error);
         return { status: 'unavailable' };
       }
     },

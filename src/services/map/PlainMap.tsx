@@ -5,7 +5,7 @@ import { useStyles } from '../../hooks/useStyles';
 import { CITIES } from '../../utils/cities';
 import { defineStyles } from '../../utils/theme';
 import { toScreenPoint } from './mapGeometry';
-import { getMarkerBox, layOutLabels, type Box } from './mapLabels';
+import { getMarkerBox, isOverlapping, layOutLabels, type Box } from './mapLabels';
 import { getScreenRings } from './mapRings';
 import type { MapViewProps } from './mapView';
 import { PlainMapBackground } from './PlainMapBackground';
@@ -15,15 +15,22 @@ import { useMapGestures } from './useMapGestures';
 /** Large enough to centre any marker. */
 const MARKER_FRAME = { width: 100, height: 100 };
 
-const createStyles = defineStyles(({ colors, fonts, radii, spacing, typography }) => ({
-  map: { overflow: 'hidden', backgroundColor: colors.sunken },
+const createStyles = defineStyles(({ colors, fonts, isDark, radii, spacing, typography }) => ({
+  map: { overflow: 'hidden', backgroundColor: isDark ? colors.page : colors.sunken },
   centered: {
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  areaName: { ...typography.label, fontSize: typography.tab.fontSize, color: colors.inkFaint },
+  // Letter spacing would break the joins of Urdu names.
+  areaName: {
+    ...typography.label,
+    fontSize: typography.tab.fontSize,
+    lineHeight: typography.body.lineHeight,
+    letterSpacing: 0,
+    color: colors.inkFaint,
+  },
   ringDistance: {
     ...typography.tab,
     fontFamily: fonts.semibold,
@@ -33,6 +40,8 @@ const createStyles = defineStyles(({ colors, fonts, radii, spacing, typography }
     color: colors.clay,
     backgroundColor: colors.surface,
   },
+  // A drag that starts on a marker must not end as a press.
+  untouchable: { pointerEvents: 'none' },
   pressed: { opacity: 0.65 },
 }));
 
@@ -45,11 +54,14 @@ export function PlainMap(props: MapViewProps): ReactElement {
   const { size, markers = [], ring, areas = [] } = props;
   const styles = useStyles(createStyles);
   const { moveGesture, tapGesture, liveCamera } = useMapGestures(props);
+  const isMoving = liveCamera !== props.camera;
 
   const viewport = { camera: liveCamera, size };
   const rings = ring ? getScreenRings(ring, viewport) : [];
-  const ringLabels = rings.map(({ label }) => label);
   const markerBoxes = markers.map(({ position }) => getMarkerBox(position, viewport));
+  const ringLabels = rings
+    .map(({ label }) => label)
+    .filter((label) => !markerBoxes.some((box) => isOverlapping(label, box)));
   const areaLabels = layOutLabels([...areas, ...CITIES], [...markerBoxes, ...ringLabels], viewport);
 
   return (
@@ -78,6 +90,7 @@ export function PlainMap(props: MapViewProps): ReactElement {
             style={[
               styles.centered,
               getBoxStyle({ ...toScreenPoint(position, viewport), ...MARKER_FRAME }),
+              isMoving && styles.untouchable,
             ]}
           >
             {button ? (

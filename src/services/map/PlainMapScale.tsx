@@ -14,8 +14,8 @@ const DIVISION_COUNT = 10;
 const createStyles = defineStyles(({ colors, spacing, typography }) => ({
   scale: {
     position: 'absolute',
-    left: spacing.md,
-    bottom: spacing.sm,
+    left: spacing.xl,
+    bottom: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

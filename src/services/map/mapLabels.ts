@@ -5,11 +5,11 @@ import type { NamedPosition } from './mapView';
 // Text is not measured. These estimates are generous for 11-point capitals.
 const CHARACTER_WIDTH = 8;
 const LABEL_PADDING = 12;
-const LABEL_HEIGHT = 18;
+const LABEL_HEIGHT = 26;
 const MAX_LABEL_WIDTH = 160;
 const MARKER_SIZE = { width: 38, height: 38 };
-const VERTICAL_OFFSETS = [0, 30, -30, 44, -44];
-const MAX_LABEL_COUNT = 16;
+const VERTICAL_OFFSETS = [0, 33, -33];
+const MAX_LABEL_COUNT = 9;
 
 /** `x` and `y` are the centre. */
 export type Box = Point & Size;
@@ -18,7 +18,7 @@ export interface MapLabel extends Box {
   text: string;
 }
 
-function isOverlapping(first: Box, second: Box): boolean {
+export function isOverlapping(first: Box, second: Box): boolean {
   return (
     Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
     Math.abs(first.y - second.y) < (first.height + second.height) / 2

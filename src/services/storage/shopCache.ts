@@ -21,7 +21,7 @@ export interface ShopSnapshot {
 }
 
 /** Holds the start of the last list in each order. */
-export interface ShopCache {
+interface ShopCache {
   readSnapshot(order: ShopOrder): Promise<ShopSnapshot | null>;
   /** Resolves to what was stored. */
   writeSnapshot(order: ShopOrder, snapshot: ShopSnapshot): Promise<ShopSnapshot>;
