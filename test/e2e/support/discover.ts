@@ -1,0 +1,55 @@
+import { expect, type Page } from '@playwright/test';
+import { seedShops } from '../../../bench/support/seedShops';
+import { createShopOwner, LAHORE, moveNorth } from '../../support/factories';
+
+/** The owner of a verified shop `distanceKm` north of central Lahore. */
+export function createShopAt(server, name: string, distanceKm: number, profile = {}) {
+  return createShopOwner(server, { name, ...moveNorth(LAHORE, distanceKm), ...profile });
+}
+
+/** Fills an empty database with "Shop 1" to "Shop N", in a line north of central Lahore. */
+export async function createNumberedShops(server, shopCount: number, spacingKm: number) {
+  const numbers = Array.from({ length: shopCount }, (_, index) => index + 1);
+  await seedShops(
+    server.db,
+    numbers.map((number) => moveNorth(LAHORE, number * spacingKm)),
+  );
+  await server.db.query(
+    `UPDATE shops SET name = 'Shop ' || number, photo_urls = '{}'
+     FROM (SELECT id, row_number() OVER (ORDER BY lat) AS number FROM shops) AS numbered
+     WHERE numbered.id = shops.id`,
+  );
+  return numbers.map((number) => `Shop ${number}`);
+}
+
+export function getShopCard(page: Page, name: string) {
+  return page.getByTestId('shop-card').filter({ has: page.getByText(name, { exact: true }) });
+}
+
+/** The rendered cards' names from top to bottom. The list recycles rows, so DOM order differs. */
+export function readShopNames(page: Page): Promise<string[]> {
+  return page
+    .getByTestId('shop-card')
+    .evaluateAll((cards: HTMLElement[]) =>
+      cards
+        .sort(
+          (first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top,
+        )
+        .map((card) => card.innerText.trim().split('\n')[0]),
+    );
+}
+
+export async function expectShopNames(page: Page, expectedNames: string[]) {
+  await expect.poll(() => readShopNames(page)).toEqual(expectedNames);
+}
+
+/** Holds the page's shop searches that `isHeld` selects, until the returned function is called. */
+export async function holdSearches(
+  page: Page,
+  isHeld = (url: URL) => url.searchParams.has('cells'),
+) {
+  let releaseSearches;
+  const released = new Promise((resolve) => (releaseSearches = resolve));
+  await page.route(isHeld, (route) => released.then(() => route.continue()));
+  return releaseSearches;
+}
