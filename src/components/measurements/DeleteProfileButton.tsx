@@ -1,10 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { PROFILES_KEY } from '../../hooks/useMeasurementProfiles';
-import { Button } from '../Button';
-import { Dialog } from '../Dialog';
+import { DeleteButton } from '../DeleteButton';
 
 interface DeleteProfileButtonProps {
   profileId: string;
@@ -16,39 +14,17 @@ export function DeleteProfileButton({
   onDeleted,
 }: DeleteProfileButtonProps): ReactElement {
   const { api } = useServices();
-  const isOffline = useIsOffline();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useAction(api.measurements.deleteProfile, {
+  const deletion = useAction(() => api.measurements.deleteProfile(profileId), {
     invalidates: [PROFILES_KEY],
     successMessage: 'Profile deleted',
     onSuccess: onDeleted,
   });
-
-  function confirmDeletion(): void {
-    setIsConfirming(false);
-    deletion.run(profileId);
-  }
-
   return (
-    <>
-      <Button
-        label="Delete profile"
-        icon="trash-outline"
-        variant="dangerSecondary"
-        busy={deletion.isPending}
-        disabled={isOffline}
-        onPress={() => setIsConfirming(true)}
-      />
-      <Dialog
-        visible={isConfirming}
-        title="Delete this profile?"
-        message="Orders that you booked with it keep their own copy."
-        confirmLabel="Delete"
-        cancelLabel="Keep it"
-        destructive
-        onConfirm={confirmDeletion}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </>
+    <DeleteButton
+      label="Delete profile"
+      question="Delete this profile?"
+      consequence="Orders that you booked with it keep their own copy."
+      action={deletion}
+    />
   );
 }
