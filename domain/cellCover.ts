@@ -22,7 +22,7 @@ const SPLIT_DISTANCE_KM = new Map([
   [3, Infinity],
   [4, 5],
   [5, 1.5],
-  [6, 0.5],
+  [6, 0.6],
 ]);
 
 // The server reads a page of index entries from every cell of a ranked search.

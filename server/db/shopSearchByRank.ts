@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { getChildCells } from '../../domain/cells';
+import { getChildCells, MAX_CELL_LENGTH, MIN_CELL_LENGTH } from '../../domain/cells';
 import { TRENDING_MIN_REVIEW_COUNT } from '../../domain/ranking';
 import type { ShopSearchQuery, ShopSort } from '../../domain/shopSearch';
 import { idSchema, type Page } from '../../domain/wire';
@@ -25,7 +25,8 @@ function buildCellScan(sort: ShopSort, prefixLength: number, cellsSql: string): 
     SELECT best.* FROM unnest((SELECT ${cellsSql}::text[])) cell
     CROSS JOIN LATERAL (
       SELECT ${sortKey} FROM shops
-      WHERE left(geohash, ${prefixLength}) = left(cell, ${prefixLength}) AND geohash ^@ cell
+      WHERE left(geohash, ${prefixLength}) = left(cell, ${prefixLength})
+        AND (length(cell) <> ${MAX_CELL_LENGTH} OR starts_with(geohash, cell))
         AND (${sortKey}) > ($4, $5, $6)
         AND ${FILTER_CONDITION} ${sort === 'trending' ? `AND ${TRENDING_CONDITION}` : ''}
       ORDER BY ${sortKey} ${LIMIT_CLAUSE}
@@ -55,7 +56,7 @@ export async function listShopsByRank(
 ): Promise<Page<CardRow>> {
   // No index has a 3-character prefix.
   const cells = getOutermostCells(query.cells).flatMap((cell) =>
-    cell.length === 3 ? getChildCells(cell) : cell,
+    cell.length === MIN_CELL_LENGTH ? getChildCells(cell) : cell,
   );
   const rows = await db.query<CardRow & { scoreKey: number; countKey: number; id: string }>(
     SEARCH_SQL[sort],

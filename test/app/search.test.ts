@@ -99,8 +99,8 @@ describe.each([
 
     test('pauses after three requests', async () => {
       const page = await search(api, criteria, { pageSizes: SMALL_PAGES });
-      expect(api.queries.map(({ limit }) => limit)).toEqual([4, 6, 9]);
-      expect(page).toMatchObject({ items: [], isPaused: true, checkedShopCount: 19 });
+      expect(api.queries.map(({ limit }) => limit)).toEqual([4, 8, 16]);
+      expect(page).toMatchObject({ items: [], isPaused: true, checkedShopCount: 28 });
     });
 
     test('finds a later match by looking further', async () => {

@@ -13,13 +13,20 @@ const CELLS = ['tkrt', 'ttsgk', 'ttsgs0', 'ttsgs10'];
 
 let databaseUrl;
 let client;
-const db = { query: async (sql, values?) => (await client.query(sql, values)).rows };
+const db = {
+  query: async (text, values?, name?) => (await client.query({ text, values, name })).rows,
+};
 
 beforeAll(async () => {
   databaseUrl = await createTemporaryDatabase('test');
   await migrateDatabase(databaseUrl);
   client = await connectClient(databaseUrl);
   await seedShops(db, generatePositions(SHOP_COUNT));
+  // A table with updates since its last vacuum is where the planner favours a bitmap scan most.
+  await db.query(`
+    ALTER TABLE shops SET (autovacuum_enabled = false);
+    UPDATE shops SET version = 2;
+    ANALYZE shops`);
 });
 
 afterAll(async () => {
@@ -38,8 +45,9 @@ async function explainScans(listShops, query) {
   for (const value of values) {
     literals.push((await db.query('SELECT quote_nullable($1::text) AS text', [value]))[0].text);
   }
-  await db.query(`DEALLOCATE ALL; PREPARE search AS ${sql}`);
+  await db.query(`PREPARE search AS ${sql}`);
   const [row] = await db.query(`EXPLAIN (ANALYZE, FORMAT JSON) EXECUTE search(${literals.join()})`);
+  await db.query('DEALLOCATE search');
   return flattenPlan(row['QUERY PLAN'][0].Plan)
     .filter((node) => node['Relation Name'] === 'shops')
     .map((node) => ({
@@ -58,6 +66,21 @@ const SEARCHES = [
   })),
 ];
 
+test.each(SEARCHES)(
+  'the search by $order is not planned again for every request',
+  async ({ order, listShops }) => {
+    await db.query('RESET plan_cache_mode');
+    for (let callIndex = 0; callIndex < 10; callIndex++) {
+      await listShops(db, { cells: ['ttsgk'], limit: LIMIT });
+    }
+    const [statement] = await db.query(
+      'SELECT generic_plans FROM pg_prepared_statements WHERE name = $1',
+      [`list_shops_by_${order}`],
+    );
+    expect(Number(statement.generic_plans)).toBeGreaterThan(0);
+  },
+);
+
 describe.each(['force_custom_plan', 'force_generic_plan'])('with %s', (planCacheMode) => {
   beforeAll(async () => void (await db.query(`SET plan_cache_mode = ${planCacheMode}`)));
 
@@ -68,7 +91,7 @@ describe.each(['force_custom_plan', 'force_generic_plan'])('with %s', (planCache
       { category: 'kids_uniforms' },
       { q: 'noor' },
       { category: 'kids_uniforms', q: 'noor' },
-    ])('finds its page in the indexes alone for %j', async (filters) => {
+    ])('uses only ordered index scans for %j', async (filters) => {
       const scans = await explainScans(listShops, { cells: CELLS, limit: LIMIT, ...filters });
       expect(scans.map(({ name }) => name)).toEqual([
         ...indexNames.map((indexName) => `Index Only Scan ${indexName}`),

@@ -28,7 +28,7 @@ const MAP_SHOP_COUNT = 500;
 
 const LIST_PAGE_SIZES: PageSizes = {
   minItemCount: 20,
-  firstRequestLimit: 80,
+  firstRequestLimit: 60,
 };
 const MAP_PAGE_SIZES: PageSizes = {
   // One more than the map shows, which tells whether more are in range.

@@ -43,9 +43,9 @@ export function createFirstCursor(cells: string[]): SearchCursor {
   return { cells, pendingShops: [], checkedShopCount: 0 };
 }
 
-/** Grows by half with each request: the first is quick, and a long search takes few round trips. */
+/** Doubles with each request: the first is quick, and a long search takes few round trips. */
 function getRequestLimit({ firstRequestLimit }: PageSizes, cursor: SearchCursor): number {
-  return Math.min(LIMITS.pageSize, firstRequestLimit + Math.floor(cursor.checkedShopCount / 2));
+  return Math.min(LIMITS.pageSize, firstRequestLimit + cursor.checkedShopCount);
 }
 
 /** Repeats `loadStep` from `startCursor` until the page is full, or the search ends or pauses. */
