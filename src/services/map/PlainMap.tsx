@@ -40,9 +40,7 @@ const createStyles = defineStyles(({ colors, fonts, isDark, radii, spacing, typo
     color: colors.clay,
     backgroundColor: colors.surface,
   },
-  // A drag that starts on a marker must not end as a press.
-  untouchable: { pointerEvents: 'none' },
-  pressed: { opacity: 0.65 },
+  pressed: { opacity: 0.35, borderRadius: radii.pill, backgroundColor: colors.surface },
 }));
 
 function getBoxStyle({ x, y, width, height }: Box): ViewStyle {
@@ -90,21 +88,20 @@ export function PlainMap(props: MapViewProps): ReactElement {
             style={[
               styles.centered,
               getBoxStyle({ ...toScreenPoint(position, viewport), ...MARKER_FRAME }),
-              isMoving && styles.untouchable,
             ]}
           >
-            {button ? (
-              <Pressable
-                role="button"
-                aria-label={button.label}
-                onPress={button.onPress}
-                style={({ pressed }) => pressed && styles.pressed}
-              >
-                {view}
-              </Pressable>
-            ) : (
-              view
-            )}
+            <View>
+              {view}
+              {/* Removed during a gesture, so that a drag that starts here does not end as a press. */}
+              {button && !isMoving && (
+                <Pressable
+                  role="button"
+                  aria-label={button.label}
+                  onPress={button.onPress}
+                  style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+                />
+              )}
+            </View>
           </View>
         ))}
       </View>
