@@ -1,25 +1,20 @@
 import { expect, type Page } from '@playwright/test';
-import { seedShops } from '../../../bench/support/seedShops';
 import { createShopOwner, LAHORE, moveNorth } from '../../support/factories';
+import { insertShops } from '../../support/searchShops';
 
 /** The owner of a verified shop `distanceKm` north of central Lahore. */
 export function createShopAt(server, name: string, distanceKm: number, profile = {}) {
   return createShopOwner(server, { name, ...moveNorth(LAHORE, distanceKm), ...profile });
 }
 
-/** Fills an empty database with "Shop 1" to "Shop N", in a line north of central Lahore. */
+/** Adds "Shop 1" to "Shop N", in a line north of central Lahore. */
 export async function createNumberedShops(server, shopCount: number, spacingKm: number) {
-  const numbers = Array.from({ length: shopCount }, (_, index) => index + 1);
-  await seedShops(
-    server.db,
-    numbers.map((number) => moveNorth(LAHORE, number * spacingKm)),
-  );
-  await server.db.query(
-    `UPDATE shops SET name = 'Shop ' || number, photo_urls = '{}'
-     FROM (SELECT id, row_number() OVER (ORDER BY lat) AS number FROM shops) AS numbered
-     WHERE numbered.id = shops.id`,
-  );
-  return numbers.map((number) => `Shop ${number}`);
+  const shops = Array.from({ length: shopCount }, (_, index) => ({
+    name: `Shop ${index + 1}`,
+    ...moveNorth(LAHORE, (index + 1) * spacingKm),
+  }));
+  await insertShops(server, shops);
+  return shops.map(({ name }) => name);
 }
 
 export function getShopCard(page: Page, name: string) {
