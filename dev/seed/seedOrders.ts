@@ -104,7 +104,7 @@ export async function seedOrderHistory(
   orderCount: number,
 ): Promise<void> {
   const { random } = context;
-  const meanStars = 4 + random.getFraction();
+  const meanStars = 4.3 + 0.8 * random.getFraction();
   for (let index = 0; index < orderCount; index++) {
     const order = await seedDeliveredOrder(
       context,

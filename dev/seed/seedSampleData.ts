@@ -5,6 +5,7 @@ import type { Shop } from '../../domain/shops';
 import type { Database } from '../../server/db/database';
 import { listNotifications, markNotificationsRead } from '../../server/db/notifications';
 import { markReviewReported } from '../../server/db/reviews';
+import { refreshTrendingWindow } from '../../server/db/shopScores';
 import { findOrCreateUser } from '../../server/db/users';
 import type { Services } from '../../server/services/services';
 import { TEST_LOGINS } from '../testLogins';
@@ -78,6 +79,8 @@ async function seedRecords(context: SeedContext): Promise<void> {
   const testCustomerId = await seedTestCustomer(context, testShop, lahoreShops);
   await markOldNotificationsRead(context, testShop.ownerId);
   await markOldNotificationsRead(context, testCustomerId);
+  // Each backdated change left its shop's trending window in the past.
+  await refreshTrendingWindow(context.db, context.getNow());
 }
 
 /** Fills the development database, unless it already has the test logins. */

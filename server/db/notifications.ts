@@ -6,7 +6,7 @@ import type {
 } from '../../domain/notifications';
 import { queryRow, type Queryable } from './database';
 import { publishLiveEvent } from './liveEvents';
-import { createPage, decodeCursor, type PageRequest } from './pagination';
+import { createPage, cursorTimestampSchema, decodeCursor, type PageRequest } from './pagination';
 
 export type NotificationContent = Pick<UserNotification, 'kind' | 'title' | 'body'>;
 
@@ -20,6 +20,8 @@ interface NewNotification extends NotificationContent {
 
 const NOTIFICATION_COLUMNS = `id, kind, title, body, order_id AS "orderId", shop_id AS "shopId",
   created_at AS "createdAt", read_at AS "readAt"`;
+
+const cursorSchema = z.tuple([cursorTimestampSchema, z.int()]);
 
 /** Stores the notification and sends it on commit. A deleted user gets none. */
 export async function notifyUser(tx: Queryable, input: NewNotification, now: Date): Promise<void> {
@@ -43,11 +45,12 @@ export async function listNotifications(
   userId: string,
   { cursor, limit }: PageRequest,
 ): Promise<NotificationPage> {
-  const before = decodeCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
+  const before = decodeCursor(cursor, cursorSchema) ?? ['infinity', 0];
   const rows = await db.query<UserNotification & { sequenceNumber: number }>(
     `SELECT ${NOTIFICATION_COLUMNS}, sequence_number AS "sequenceNumber" FROM notifications
-     WHERE user_id = $1 AND sequence_number < $2 ORDER BY sequence_number DESC LIMIT $3`,
-    [userId, before, limit + 1],
+     WHERE user_id = $1 AND (created_at, sequence_number) < ($2, $3)
+     ORDER BY created_at DESC, sequence_number DESC LIMIT $4`,
+    [userId, ...before, limit + 1],
   );
   const counts = await queryRow<{ unreadCount: number; unreadOrderCount: number }>(
     db,
@@ -55,7 +58,7 @@ export async function listNotifications(
      FROM notifications WHERE user_id = $1 AND read_at IS NULL`,
     [userId],
   );
-  const page = createPage(rows, limit, (row) => row.sequenceNumber);
+  const page = createPage(rows, limit, (row) => [row.createdAt, row.sequenceNumber]);
   const items = page.items.map(({ sequenceNumber, ...notification }) => notification);
   return { ...page, items, ...counts };
 }

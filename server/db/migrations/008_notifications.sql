@@ -16,6 +16,6 @@ CREATE TABLE notifications (
   created_at timestamptz(3) NOT NULL,
   read_at timestamptz(3)
 );
-CREATE INDEX notifications_by_user ON notifications (user_id, sequence_number);
+CREATE INDEX notifications_by_user ON notifications (user_id, created_at, sequence_number);
 CREATE INDEX notifications_unread ON notifications (user_id, order_id) WHERE read_at IS NULL;
 CREATE INDEX notifications_by_actor ON notifications (actor_id);
