@@ -48,14 +48,15 @@ function splitCells(
   cells: string[],
   shouldSplit: (cell: string) => boolean,
 ): string[] {
-  let cellCount = cells.length;
-  return cells.flatMap((cell) => {
-    if (cell.length === MAX_CELL_LENGTH || !shouldSplit(cell)) return [cell];
-    const children = getChildCellsInArea(area, cell);
-    if (cellCount + children.length - 1 > LIMITS.searchCellCount) return [cell];
-    cellCount += children.length - 1;
-    return children;
+  const result: string[] = [];
+  cells.forEach((cell, index) => {
+    const isSplit = cell.length < MAX_CELL_LENGTH && shouldSplit(cell);
+    const parts = isSplit ? getChildCellsInArea(area, cell) : [cell];
+    const remainingCount = cells.length - index - 1;
+    if (result.length + parts.length + remainingCount > LIMITS.searchCellCount) result.push(cell);
+    else result.push(...parts);
   });
+  return result;
 }
 
 function getCoarsestCover(area: SearchArea): string[] {
@@ -122,12 +123,10 @@ export function getRankedCover(area: SearchArea): string[] {
   return cells;
 }
 
-/** Splits the cells in which `shops` lie outside `area`, so that later pages hold fewer such. */
+/** If most of `shops` lie outside `area`, splits their cells so that the next page wastes less. */
 export function tightenCover(area: SearchArea, cells: string[], shops: Position[]): string[] {
-  const outsideGeohashes = shops
-    .filter((shop) => getDistanceKm(area.center, shop) > area.radiusKm)
-    .map((shop) => encodeGeohash(shop));
-  return splitCells(area, cells, (cell) =>
-    outsideGeohashes.some((geohash) => geohash.startsWith(cell)),
-  );
+  const outsideShops = shops.filter((shop) => getDistanceKm(area.center, shop) > area.radiusKm);
+  if (outsideShops.length < shops.length / 2) return cells;
+  const geohashes = outsideShops.map((shop) => encodeGeohash(shop));
+  return splitCells(area, cells, (cell) => geohashes.some((geohash) => geohash.startsWith(cell)));
 }

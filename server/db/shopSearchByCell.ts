@@ -14,7 +14,8 @@ const SEARCH_SQL = `
   SELECT ${CARD_COLUMNS}, page.geohash, page.id
   FROM (
     SELECT ranges.ordinal, matches.geohash, matches.id
-    FROM unnest($4::text[], $5::text[]) WITH ORDINALITY ranges (range_start, range_end, ordinal)
+    FROM unnest(string_to_array($4, ','), string_to_array($5, ','))
+      WITH ORDINALITY ranges (range_start, range_end, ordinal)
     CROSS JOIN LATERAL (
       SELECT geohash, id FROM shops
       WHERE geohash >= range_start AND geohash < range_end AND (geohash <> $6 OR id > $7)
@@ -44,8 +45,8 @@ export async function listShopsByCell(
     SEARCH_SQL,
     [
       ...getFilterParameters(query),
-      ranges.map(({ start }) => start),
-      ranges.map(({ end }) => end),
+      ranges.map(({ start }) => start).join(),
+      ranges.map(({ end }) => end).join(),
       lastGeohash,
       lastId,
     ],
