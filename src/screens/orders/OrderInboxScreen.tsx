@@ -1,6 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useDebounce } from 'use-debounce';
 import type { OrderGroup, OrderSummary } from '../../../domain/orders';
 import { STATUS_LABELS } from '../../../domain/orderText';
 import { Banner } from '../../components/Banner';
@@ -20,25 +19,23 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useOrderList } from '../../hooks/useOrderList';
+import { useSearchText } from '../../hooks/useSearchText';
 import type { TabScreenProps } from '../../navigation/routes';
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 export function OrderInboxScreen({
   route,
   navigation,
 }: TabScreenProps<'OrderInbox'>): ReactElement {
   const [selectedGroup, setSelectedGroup] = useState<OrderGroup>('active');
-  const [searchText, setSearchText] = useState('');
-  const [q] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const { searchText, setSearchText, query } = useSearchText();
   const filter = parseFilter(route.params?.filter);
   const group = filter ? getFilterGroup(filter) : selectedGroup;
-  const list = useOrderList({ group, filter, q });
+  const list = useOrderList({ group, filter, q: query });
   const listRef = useRef<FlashListRef<OrderSummary>>(null);
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
-  }, [group, filter, q]);
+  }, [group, filter, query]);
 
   function selectGroup(nextGroup: OrderGroup): void {
     setSelectedGroup(nextGroup);
@@ -95,7 +92,7 @@ export function OrderInboxScreen({
           <InboxEmptyState
             group={group}
             filter={filter}
-            isSearching={q !== ''}
+            isSearching={query !== undefined}
             onSelectGroup={selectGroup}
           />
         }
