@@ -1,9 +1,10 @@
-// These packages, matched by prefix, ship source that Node cannot load as CommonJS.
+// These packages, matched by prefix, ship ES modules or worklets that Babel must compile.
 const UNCOMPILED_PACKAGES = [
   '@?react-native',
   '@?expo',
   '@react-navigation',
   'standard-navigation',
+  '@gorhom',
   '@shopify/flash-list',
   'supercluster',
   'kdbush',

@@ -35,6 +35,8 @@ const createStyles = defineStyles(({ colors, spacing, radii }) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  // A ScrollView grows by default, which would stretch the dialog to its maximum height.
+  scroll: { flexGrow: 0 },
   content: { gap: spacing.sm, paddingBottom: spacing.md },
 }));
 
@@ -63,7 +65,11 @@ export function Dialog({
     >
       <View style={styles.scrim}>
         <View style={styles.dialog}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={styles.scroll}
+            contentContainerStyle={styles.content}
+          >
             <AppText role="heading" variant="title">
               {title}
             </AppText>

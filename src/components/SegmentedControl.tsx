@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStyles } from '../hooks/useStyles';
-import { defineStyles } from '../utils/theme';
+import { defineStyles, MAX_FONT_SCALE } from '../utils/theme';
 import { AppText } from './AppText';
 import type { Option } from './ChipGroup';
 import { Icon } from './Icon';
@@ -13,6 +13,8 @@ interface SegmentedControlProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** As wide as its labels. Required in a row, which growing segments would fill on a phone. */
+  compact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,9 +25,10 @@ const createStyles = defineStyles(({ colors, spacing, radii, sizes }) => ({
     borderRadius: radii.button,
     backgroundColor: colors.sunken,
   },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  target: { flexShrink: 1, justifyContent: 'center', paddingVertical: spacing.xs },
+  growing: { flexGrow: 1 },
   segment: {
-    flexGrow: 1,
+    minHeight: sizes.touchTarget - 2 * spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -42,6 +45,7 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  compact = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles(createStyles);
@@ -57,7 +61,7 @@ export function SegmentedControl<Value>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !compact && styles.growing]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               {option.icon && <Icon name={option.icon} size={15} tone={tone} />}
@@ -66,6 +70,7 @@ export function SegmentedControl<Value>({
                 weight={isSelected ? 'semibold' : 'medium'}
                 tone={tone}
                 align="center"
+                maxFontSizeMultiplier={compact ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.default}
                 style={styles.label}
               >
                 {option.label}

@@ -9,6 +9,9 @@ export const fonts = {
   bold: 'Figtree-Bold',
 } as const;
 
+/** Limits the system's text size, which reaches 3.6 on iOS. `compact` is for bars and badges. */
+export const MAX_FONT_SCALE = { default: 2, compact: 1.2 };
+
 const measures = {
   fonts,
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, gutter: 16 },
