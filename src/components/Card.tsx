@@ -28,6 +28,7 @@ const createStyles = defineStyles(({ colors, spacing, radii, shadows }) => ({
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flexGrow: 1, flexShrink: 1 },
+  detail: { flexShrink: 0 },
 }));
 
 export function Card({ onPress, style, ...viewProps }: CardProps): ReactElement {
@@ -45,7 +46,7 @@ export function CardHeader({ title, icon, detail, right }: CardHeaderProps): Rea
         {title}
       </AppText>
       {detail ? (
-        <AppText variant="caption" tone="inkFaint">
+        <AppText variant="caption" tone="inkFaint" style={styles.detail}>
           {detail}
         </AppText>
       ) : null}

@@ -49,6 +49,7 @@ export function DateField({
                 value={value && formatWeekdayDate(value)}
                 placeholder={placeholder}
                 icon="calendar-outline"
+                isInvalid={Boolean(error)}
                 onPress={openPicker}
               />
             )}

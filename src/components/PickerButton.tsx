@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { useStyles } from '../hooks/useStyles';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -13,7 +12,7 @@ interface PickerButtonProps {
   placeholder?: string;
   icon: IconName;
   onPress: () => void;
-  style?: StyleProp<ViewStyle>;
+  isInvalid?: boolean;
 }
 
 /** Looks like a text field, and opens a picker. */
@@ -23,7 +22,7 @@ export function PickerButton({
   placeholder = 'Choose',
   icon,
   onPress,
-  style,
+  isInvalid,
 }: PickerButtonProps): ReactElement {
   const styles = useStyles(createInputStyles);
   const text = value ?? placeholder;
@@ -31,7 +30,7 @@ export function PickerButton({
     <Touchable
       aria-label={`${label}: ${text}`}
       onPress={() => onPress()}
-      style={[styles.box, style]}
+      style={[styles.box, isInvalid && styles.invalid]}
     >
       <Icon name={icon} size={18} tone="inkSoft" />
       <AppText tone={value === null ? 'inkFaint' : 'ink'} style={styles.value}>

@@ -12,7 +12,7 @@ export interface Stat {
 
 const createStyles = defineStyles(({ colors, spacing }) => ({
   row: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: spacing.md },
-  stat: { flex: 1, paddingHorizontal: spacing.xs },
+  stat: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.hairline },
 }));
 

@@ -25,7 +25,7 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  ShopProfile: { shopId: string };
+  ShopProfile: { shopId: string; section?: 'reviews' };
   BookOrder: { shopId: string; fromOrderId?: string };
   OrderDetail: { orderId: string };
   WriteReview: { orderId: string };
