@@ -6,7 +6,6 @@ import { countActiveFilters } from '../../store/filterStore';
 import type { Origin } from '../../store/originStore';
 import { defineStyles } from '../../utils/theme';
 import { AppText } from '../AppText';
-import { FieldError } from '../Field';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { SearchField } from '../SearchField';
@@ -26,7 +25,6 @@ interface DiscoverHeaderProps {
   origin: Origin;
   onChangeOrigin: () => void;
   searchText: string;
-  searchError: string | undefined;
   onSearchTextChange: (text: string) => void;
 }
 
@@ -42,7 +40,6 @@ export function DiscoverHeader({
   origin,
   onChangeOrigin,
   searchText,
-  searchError,
   onSearchTextChange,
 }: DiscoverHeaderProps): ReactElement {
   const styles = useStyles(createStyles);
@@ -78,6 +75,7 @@ export function DiscoverHeader({
         right={
           <SegmentedControl
             label="View"
+            compact
             options={VIEW_OPTIONS}
             value={filters.view}
             onChange={(view) => updateFilters({ view })}
@@ -99,7 +97,6 @@ export function DiscoverHeader({
             onPress={() => setAreFiltersOpen(true)}
           />
         </View>
-        <FieldError message={searchError} />
         <QuickFilters onOpenFilters={() => setAreFiltersOpen(true)} />
       </TabHeader>
       <FiltersSheet visible={areFiltersOpen} onClose={() => setAreFiltersOpen(false)} />

@@ -58,6 +58,7 @@ export function ShopListHeader({
         )}
         <SegmentedControl
           label="Sort"
+          compact
           options={SORT_OPTIONS}
           value={filters.sort}
           onChange={(sort) => updateFilters({ sort })}

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useDebounce } from 'use-debounce';
-import { searchTextSchema } from '../../../domain/searchText';
 import { useFilterStore } from '../../context/DiscoverContext';
+import { useOpenNowRefetch } from '../../hooks/useOpenNowRefetch';
+import { useSearchText } from '../../hooks/useSearchText';
 import type { SearchCriteria } from '../../services/search/searchCriteria';
 import type { Origin } from '../../store/originStore';
 import { Sheet } from '../Sheet';
@@ -11,28 +11,25 @@ import { OriginPicker } from './OriginPicker';
 import { ShopListView } from './ShopListView';
 import { ShopMapView } from './ShopMapView';
 
-const SEARCH_DEBOUNCE_MS = 300;
-
 export function ShopSearch({ origin }: { origin: Origin }): ReactElement {
   const { radiusKm, category, isOpenNow, isTakingOrders, isVerifiedOnly, view } = useFilterStore(
     (state) => state.filters,
   );
   const [isChoosingOrigin, setIsChoosingOrigin] = useState(false);
-  const [searchText, setSearchText] = useState('');
-  const parsedSearch = searchTextSchema.safeParse(searchText);
-  const [q] = useDebounce(parsedSearch.data || undefined, SEARCH_DEBOUNCE_MS);
+  const { searchText, setSearchText, query } = useSearchText();
+  useOpenNowRefetch(isOpenNow);
 
   const criteria = useMemo(
     (): SearchCriteria => ({
       origin: origin.position,
       radiusKm,
       category,
-      q,
+      q: query,
       openNow: isOpenNow,
       takingOrders: isTakingOrders,
       verifiedOnly: isVerifiedOnly,
     }),
-    [origin.position, radiusKm, category, q, isOpenNow, isTakingOrders, isVerifiedOnly],
+    [origin.position, radiusKm, category, query, isOpenNow, isTakingOrders, isVerifiedOnly],
   );
 
   const ResultsView = view === 'map' ? ShopMapView : ShopListView;
@@ -45,7 +42,6 @@ export function ShopSearch({ origin }: { origin: Origin }): ReactElement {
         origin={origin}
         onChangeOrigin={openOriginPicker}
         searchText={searchText}
-        searchError={parsedSearch.error?.issues[0]?.message}
         onSearchTextChange={setSearchText}
       />
       <ResultsView

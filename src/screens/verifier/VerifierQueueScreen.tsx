@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useDebounce } from 'use-debounce';
 import { EmptyState } from '../../components/EmptyState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PagedList } from '../../components/PagedList';
@@ -11,9 +10,8 @@ import { TabHeader } from '../../components/TabHeader';
 import { QueueCard } from '../../components/verifier/QueueCard';
 import { useServices } from '../../context/ServicesContext';
 import { usePagedList } from '../../hooks/usePagedList';
+import { useSearchText } from '../../hooks/useSearchText';
 import type { TabScreenProps } from '../../navigation/routes';
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 const STATUS_OPTIONS = [
   { value: 'pending', label: 'Waiting' },
@@ -36,10 +34,9 @@ const EMPTY_STATES = {
 export function VerifierQueueScreen({ navigation }: TabScreenProps<'VerifierQueue'>): ReactElement {
   const { api } = useServices();
   const [status, setStatus] = useState<'pending' | 'verified'>('pending');
-  const [searchText, setSearchText] = useState('');
-  const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const { searchText, setSearchText, query } = useSearchText();
   const list = usePagedList(['verifier', 'shops', status, query], (cursor) =>
-    api.verifier.listShops({ status, q: query || undefined, cursor }),
+    api.verifier.listShops({ status, q: query, cursor }),
   );
 
   const empty = query ? (
@@ -63,6 +60,7 @@ export function VerifierQueueScreen({ navigation }: TabScreenProps<'VerifierQueu
         right={
           <SegmentedControl
             label="Status"
+            compact
             options={STATUS_OPTIONS}
             value={status}
             onChange={setStatus}
