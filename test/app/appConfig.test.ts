@@ -3,20 +3,23 @@ import { promisify } from 'node:util';
 import { beforeAll, expect, test } from 'vitest';
 import { EXPO_CLI_PATH, EXPO_PROCESS_OPTIONS } from '../../dev/expoCommand';
 import { LINKS } from '../../src/navigation/links';
+import { darkColors, lightColors } from '../../src/utils/colors';
 
-const SETTINGS = { API_URL: 'https://api.turpai.test', ANDROID_MAPS_API_KEY: 'maps-key' };
+const SETTINGS = { API_URL: 'https://api.turpai.test/', ANDROID_MAPS_API_KEY: 'maps-key' };
 
 let config;
 let infoPlist;
 let manifest;
 
+function runExpoConfig(settings, options = []) {
+  return promisify(execFile)(process.execPath, [EXPO_CLI_PATH, 'config', ...options], {
+    env: { ...EXPO_PROCESS_OPTIONS.env, ...settings },
+  });
+}
+
 // Introspection runs the config plugins, and gives the native files that a build would write.
 beforeAll(async () => {
-  const { stdout } = await promisify(execFile)(
-    process.execPath,
-    [EXPO_CLI_PATH, 'config', '--type', 'introspect', '--json'],
-    { env: { ...EXPO_PROCESS_OPTIONS.env, ...SETTINGS } },
-  );
+  const { stdout } = await runExpoConfig(SETTINGS, ['--type', 'introspect', '--json']);
   config = JSON.parse(stdout);
   infoPlist = config.ios.infoPlist;
   manifest = config._internal.modResults.android.manifest.manifest;
@@ -32,7 +35,7 @@ test('iOS explains location and photos in the app’s words, and asks for nothin
   });
 });
 
-test.each(['RECORD_AUDIO', 'CAMERA', 'SYSTEM_ALERT_WINDOW'])(
+test.each(['RECORD_AUDIO', 'CAMERA', 'SYSTEM_ALERT_WINDOW', 'VIBRATE'])(
   'Android blocks the %s permission',
   (permission) => {
     expect(manifest['uses-permission']).toContainEqual({
@@ -52,5 +55,24 @@ test('the map key goes into the Android manifest', () => {
 });
 
 test('the app learns the server’s address and whether a map key is set', () => {
-  expect(config.extra).toEqual({ apiUrl: SETTINGS.API_URL, hasAndroidMapsKey: true });
+  expect(config.extra).toEqual({ apiUrl: 'https://api.turpai.test', hasAndroidMapsKey: true });
+});
+
+test.each(['', '192.168.1.5:3000'])(
+  'the server address "%s" is refused in one line',
+  async (apiUrl) => {
+    await expect(runExpoConfig({ API_URL: apiUrl })).rejects.toMatchObject({
+      stderr: expect.stringMatching(/^Set API_URL .*\n$/),
+    });
+  },
+);
+
+test('an Android phone that is set to Urdu does not mirror the layout', () => {
+  expect(manifest.application[0].$['android:supportsRtl']).toBe('false');
+});
+
+test('Android’s pickers use the brand colour of each theme', () => {
+  const { colors, colorsNight } = config._internal.modResults.android;
+  const getAccent = ({ resources }) => resources.color.find(({ $ }) => $.name === 'colorAccent')._;
+  expect([colors, colorsNight].map(getAccent)).toEqual([lightColors.brand, darkColors.brand]);
 });
