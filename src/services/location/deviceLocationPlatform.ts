@@ -8,15 +8,16 @@ function toPosition({ coords }: Location.LocationObject): Position {
 
 export const deviceLocationPlatform: LocationPlatform = {
   async requestPermission({ mayPrompt }) {
-    const permission = mayPrompt
-      ? await Location.requestForegroundPermissionsAsync()
-      : await Location.getForegroundPermissionsAsync();
-    return permission.granted;
+    if (!mayPrompt) return (await Location.getForegroundPermissionsAsync()).granted;
+    const { granted } = await Location.requestForegroundPermissionsAsync();
+    // Android asks to switch location on here, before the timeout starts. Declining rejects.
+    if (granted) await Location.enableNetworkProviderAsync().catch(() => undefined);
+    return granted;
   },
-  async getCurrentPosition({ isPrecise, mayPrompt }) {
+  async getCurrentPosition({ isPrecise }) {
     const location = await Location.getCurrentPositionAsync({
       accuracy: isPrecise ? Location.Accuracy.High : Location.Accuracy.Balanced,
-      mayShowUserSettingsDialog: mayPrompt,
+      mayShowUserSettingsDialog: false,
     });
     return toPosition(location);
   },

@@ -76,7 +76,8 @@ export function StreetMap({
       style={size}
       initialRegion={initialRegion}
       userInterfaceStyle={isDark ? 'dark' : 'light'}
-      liteMode={!isInteractive}
+      // Android ignores `userInterfaceStyle` if this prop is present, even as false.
+      liteMode={isInteractive ? undefined : true}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}

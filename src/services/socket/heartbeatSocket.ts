@@ -47,7 +47,8 @@ export function attachHeartbeat(
 
   function close(): void {
     clearTimeout(timer);
-    webSocket.onopen = null;
+    // Android ignores a close during the handshake, and would leave that socket open for good.
+    webSocket.onopen = () => webSocket.close();
     webSocket.onmessage = null;
     webSocket.onclose = null;
     webSocket.close();

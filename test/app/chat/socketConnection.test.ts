@@ -122,3 +122,11 @@ it('ends the session and stays closed when the token is refused', async () => {
   expect(session.getSession()).toBeNull();
   expect(sockets).toHaveLength(1);
 });
+
+it('closes an abandoned socket that finishes its handshake anyway', () => {
+  const [abandoned] = openConnection().sockets;
+  vi.advanceTimersByTime(DEFAULT_TIMING.replyTimeoutMs);
+  abandoned.close.mockClear();
+  abandoned.onopen();
+  expect(abandoned.close).toHaveBeenCalledOnce();
+});

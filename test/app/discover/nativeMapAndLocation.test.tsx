@@ -22,6 +22,7 @@ describe('the location service on expo-location', () => {
       requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
       getForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
       getCurrentPositionAsync: jest.fn(async () => ({ coords: COORDINATE })),
+      enableNetworkProviderAsync: jest.fn(async () => undefined),
       getLastKnownPositionAsync: jest.fn(async () => null),
     });
   });
@@ -43,6 +44,20 @@ describe('the location service on expo-location', () => {
       accuracy: Accuracy.Balanced,
       mayShowUserSettingsDialog: false,
     });
+  });
+
+  test('the time spent switching location on does not count against the timeout', async () => {
+    jest.useFakeTimers();
+    const answerPrompt = () => new Promise((resolve) => setTimeout(resolve, 20_000));
+    nativeModule.enableNetworkProviderAsync.mockImplementation(answerPrompt);
+    nativeModule.getCurrentPositionAsync.mockImplementation(async (options) => {
+      if (options.mayShowUserSettingsDialog) await answerPrompt();
+      return { coords: COORDINATE };
+    });
+    const result = location.findPosition('search');
+    await jest.advanceTimersByTimeAsync(20_000);
+    jest.useRealTimers();
+    expect(await result).toEqual({ status: 'found', position: POSITION });
   });
 
   test('with location switched off, a shop pin accepts only a recent position', async () => {
@@ -78,6 +93,11 @@ describe('StreetMap on react-native-maps', () => {
       ...COORDINATE,
       longitudeDelta: expect.closeTo(360 / 2 ** 12, 6),
     });
+  });
+
+  test('an interactive map omits lite mode, whose presence disables dark tiles on Android', () => {
+    renderReadyMap({ onCameraChange: jest.fn() });
+    expect(screen.root.props.liteMode).toBeUndefined();
   });
 
   test('the radius of the ring is given in metres', () => {
