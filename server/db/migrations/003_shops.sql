@@ -30,21 +30,33 @@ CREATE TABLE shops (
   pending_change jsonb CHECK (pending_change IS NULL OR verification = 'verified'),
   submitted_at timestamptz(3),
 
-  -- Derived from reviews and orders.
+  -- The running sums of reviews and orders; see ShopTally.
   star_counts integer[] NOT NULL DEFAULT '{0,0,0,0,0}' CHECK (cardinality(star_counts) = 5),
+  recent_star_points integer NOT NULL DEFAULT 0,
+  recent_delivery_count integer NOT NULL DEFAULT 0 CHECK (recent_delivery_count >= 0),
+  due_order_count integer NOT NULL DEFAULT 0,
+  on_time_order_count integer NOT NULL DEFAULT 0,
+  -- The events (visible reviews and deliveries) on either side of the trending window's start.
+  -- The recent_* sums are exact for as long as the start stays between the two.
+  newest_expired_at timestamptz(3) NOT NULL DEFAULT 'epoch',
+  oldest_recent_at timestamptz(3),
+
+  -- The scores, derived from those sums.
   rating_count integer NOT NULL DEFAULT 0 CHECK (rating_count >= 0),
   rating_avg double precision NOT NULL DEFAULT 0,
   rating_score double precision NOT NULL DEFAULT 0,
   trending_score double precision NOT NULL DEFAULT 0,
-  recent_delivery_count integer NOT NULL DEFAULT 0 CHECK (recent_delivery_count >= 0),
   on_time_rate double precision CHECK (on_time_rate BETWEEN 0 AND 1),
 
   version integer NOT NULL DEFAULT 1,
   updated_at timestamptz(3) NOT NULL,
+  CHECK (on_time_order_count BETWEEN 0 AND due_order_count),
   CHECK ((submitted_at IS NOT NULL) = (verification = 'pending' OR pending_change IS NOT NULL))
 );
 CREATE INDEX shops_in_queue ON shops (submitted_at, id) WHERE submitted_at IS NOT NULL;
 CREATE INDEX shops_by_verification ON shops (verification, updated_at, id);
+CREATE INDEX shops_by_newest_expired ON shops (newest_expired_at);
+CREATE INDEX shops_by_oldest_recent ON shops (oldest_recent_at);
 
 CREATE TABLE shop_decisions (
   shop_id uuid NOT NULL REFERENCES shops,

@@ -1,12 +1,14 @@
 CREATE TABLE measurement_profiles (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   owner_id uuid NOT NULL REFERENCES users,
+  client_id text,
   label text NOT NULL CHECK (char_length(label) BETWEEN 1 AND 30),
   unit text NOT NULL CHECK (unit IN ('cm', 'in')),
   lengths jsonb NOT NULL,
   notes text NOT NULL CHECK (char_length(notes) <= 300),
   created_at timestamptz(3) NOT NULL,
   updated_at timestamptz(3) NOT NULL,
+  UNIQUE (owner_id, client_id),
   CHECK (NOT lengths @? '$.* ? (@ < 1 || @ > 300)'),
   CHECK (unit = 'cm' OR NOT lengths @? '$.* ? (@ > 120)')
 );
@@ -63,6 +65,7 @@ CREATE INDEX orders_by_customer ON orders (customer_id, is_active, updated_at, n
 CREATE INDEX orders_by_shop ON orders (shop_id, is_active, updated_at, number);
 CREATE INDEX orders_on_workboard ON orders (shop_id, workboard_date, number)
   INCLUDE (status) WHERE is_active;
+CREATE INDEX orders_by_delivery ON orders (shop_id, delivered_at) WHERE delivered_at IS NOT NULL;
 
 CREATE TABLE order_history (
   order_id uuid NOT NULL REFERENCES orders,

@@ -19,18 +19,3 @@ CREATE TABLE reviews (
 CREATE INDEX reviews_by_shop ON reviews (shop_id, created_at, id) WHERE is_visible;
 CREATE INDEX reviews_by_shop_and_stars ON reviews (stars, shop_id, created_at, id) WHERE is_visible;
 CREATE INDEX reviews_reported ON reviews (reported_at, id) WHERE reported_at IS NOT NULL;
-
-CREATE INDEX orders_by_delivery ON orders (shop_id, delivered_at) WHERE delivered_at IS NOT NULL;
-
--- The running sums behind a shop's scores; see ShopTally.
-ALTER TABLE shops
-  ADD recent_star_points integer NOT NULL DEFAULT 0,
-  ADD due_order_count integer NOT NULL DEFAULT 0,
-  ADD on_time_order_count integer NOT NULL DEFAULT 0,
-  -- The events (visible reviews and deliveries) on either side of the trending window's start.
-  -- The recent_* sums are exact for as long as the start stays between the two.
-  ADD newest_expired_at timestamptz(3) NOT NULL DEFAULT 'epoch',
-  ADD oldest_recent_at timestamptz(3),
-  ADD CHECK (on_time_order_count BETWEEN 0 AND due_order_count);
-CREATE INDEX shops_by_newest_expired ON shops (newest_expired_at);
-CREATE INDEX shops_by_oldest_recent ON shops (oldest_recent_at);
