@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from './limits';
 import { optionalNumberInputSchema, parseDecimal } from './numbers';
 import { createTextSchema, optionalNoteSchema } from './text';
+import { clientIdSchema } from './wire';
 
 export const MEASUREMENT_FIELDS = [
   'chest',
@@ -20,7 +21,7 @@ export const MEASUREMENT_FIELDS = [
 export type MeasurementField = (typeof MEASUREMENT_FIELDS)[number];
 export type MeasurementValues = Record<MeasurementField, number | null>;
 
-export const MEASUREMENT_UNITS = ['cm', 'in'] as const;
+const MEASUREMENT_UNITS = ['cm', 'in'] as const;
 export type MeasurementUnit = (typeof MEASUREMENT_UNITS)[number];
 
 export interface MeasurementProfile extends MeasurementValues {
@@ -98,3 +99,9 @@ export const measurementProfileSchema = z
   }));
 export type MeasurementProfileInput = z.input<typeof measurementProfileSchema>;
 export type MeasurementProfileFields = z.output<typeof measurementProfileSchema>;
+
+/** A repeated `clientId` replaces the profile that it created, so a retry adds no second one. */
+export const newMeasurementProfileSchema = measurementProfileSchema.and(
+  z.object({ clientId: clientIdSchema.optional() }),
+);
+export type NewMeasurementProfile = z.output<typeof newMeasurementProfileSchema>;

@@ -2,6 +2,7 @@ import type {
   MeasurementProfile,
   MeasurementProfileFields,
   MeasurementValues,
+  NewMeasurementProfile,
 } from '../../domain/measurements';
 import type { Page } from '../../domain/wire';
 import { createNotFoundRefusal } from '../errors';
@@ -60,17 +61,28 @@ export async function getProfile(
   return mapProfileRow(row);
 }
 
+export async function findProfileId(
+  db: Queryable,
+  ownerId: string,
+  clientId: string,
+): Promise<string | undefined> {
+  const sql = 'SELECT id FROM measurement_profiles WHERE owner_id = $1 AND client_id = $2';
+  const [row] = await db.query<{ id: string }>(sql, [ownerId, clientId]);
+  return row?.id;
+}
+
 export async function insertProfile(
   db: Queryable,
   ownerId: string,
-  { label, unit, notes, ...lengths }: MeasurementProfileFields,
+  { clientId, label, unit, notes, ...lengths }: NewMeasurementProfile,
   now: Date,
 ): Promise<MeasurementProfile> {
   const row = await queryRow<ProfileRow>(
     db,
-    `INSERT INTO measurement_profiles (owner_id, label, unit, lengths, notes, created_at, updated_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $6) RETURNING ${PROFILE_COLUMNS}`,
-    [ownerId, label, unit, lengths, notes, now],
+    `INSERT INTO measurement_profiles
+       (owner_id, client_id, label, unit, lengths, notes, created_at, updated_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $7) RETURNING ${PROFILE_COLUMNS}`,
+    [ownerId, clientId, label, unit, lengths, notes, now],
   );
   return mapProfileRow(row);
 }

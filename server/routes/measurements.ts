@@ -1,10 +1,11 @@
 import { Hono } from 'hono';
 import { LIMITS } from '../../domain/limits';
-import { measurementProfileSchema } from '../../domain/measurements';
+import { measurementProfileSchema, newMeasurementProfileSchema } from '../../domain/measurements';
 import { pageQuerySchema } from '../../domain/wire';
 import {
   countProfiles,
   deleteProfile,
+  findProfileId,
   insertProfile,
   listProfiles,
   updateProfile,
@@ -25,15 +26,19 @@ export function createMeasurementRoutes(services: Services): Hono {
     sendPage(c, await listProfiles(db, c.var.session.userId, c.req.valid('query'))),
   );
 
-  routes.post('/', requireCustomer, validateJson(measurementProfileSchema), async (c) => {
+  routes.post('/', requireCustomer, validateJson(newMeasurementProfileSchema), async (c) => {
     const { userId } = c.var.session;
+    const { clientId, ...fields } = c.req.valid('json');
     const profile = await db.runTransaction(async (tx) => {
       await lockUser(tx, userId);
+      const existingId = clientId && (await findProfileId(tx, userId, clientId));
+      if (existingId) return updateProfile(tx, userId, existingId, fields, getNow());
+
       if ((await countProfiles(tx, userId)) >= LIMITS.measurementProfileCount) {
         const message = `You can keep ${LIMITS.measurementProfileCount} profiles. Delete one to add another.`;
         throw new Refusal(409, 'too_many_profiles', message);
       }
-      return insertProfile(tx, userId, c.req.valid('json'), getNow());
+      return insertProfile(tx, userId, { ...fields, clientId }, getNow());
     });
     return c.json(profile, 201);
   });

@@ -33,3 +33,10 @@ test('simultaneous requests cannot exceed 100 profiles', async () => {
   await Promise.allSettled(Array.from({ length: 103 }, () => createMeasurementProfile(customer)));
   expect(await getAllItems(customer, '/measurements')).toHaveLength(100);
 });
+
+test('a repeated clientId replaces the profile that it created', async () => {
+  const customer = await createCustomer(server);
+  const { id } = await createMeasurementProfile(customer, { clientId: 'form-1', waist: 30 });
+  await createMeasurementProfile(customer, { clientId: 'form-1', waist: 31 });
+  expect(await getAllItems(customer, '/measurements')).toMatchObject([{ id, waist: 31 }]);
+});
