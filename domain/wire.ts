@@ -23,10 +23,10 @@ export const mediaUrlSchema = z
 export const pageQuerySchema = z.object({
   cursor: z.string().optional(),
   limit: z.coerce
-    .number<number>('limit must be a number.')
+    .number<number>(`limit must be an integer from 1 to ${LIMITS.pageSize}.`)
     .int()
     .min(1)
-    .max(LIMITS.pageSize, `A page holds at most ${LIMITS.pageSize} items.`)
+    .max(LIMITS.pageSize)
     .default(20),
 });
 export type PageQuery = z.input<typeof pageQuerySchema>;
@@ -41,12 +41,13 @@ export interface RefusalBody {
   message: string;
   /** Messages by dotted field path. */
   fields?: Record<string, string>;
+  /** The order that exists, with a booking conflict. */
+  orderId?: string;
 }
 
 /** The refusal codes that the app acts on, beyond showing the message. */
 export const REFUSAL_CODES = {
   staleVersion: 'stale_version',
-  /** The body also holds the existing order's `orderId`. */
   bookingConflict: 'booking_conflict',
   /** The upload expired or is another user's. Upload the local file again. */
   uploadMissing: 'upload_missing',

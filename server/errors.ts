@@ -1,9 +1,7 @@
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
-import { REFUSAL_CODES } from '../domain/wire';
+import { REFUSAL_CODES, type RefusalBody } from '../domain/wire';
 
-interface RefusalDetails {
-  fields?: Record<string, string>;
-  orderId?: string;
+interface RefusalDetails extends Omit<RefusalBody, 'code' | 'message'> {
   retryAfterSeconds?: number;
 }
 
@@ -19,11 +17,11 @@ export class Refusal extends Error {
   }
 }
 
-/** The database or a sender did not answer, and the same call may succeed later. */
+/** A dependency failed, and the same call may succeed later. */
 export class UnavailableError extends Error {
   constructor(
-    readonly dependency: 'database' | 'mail' | 'sms',
-    cause: unknown,
+    readonly dependency: 'database' | 'mail' | 'sms' | 'media',
+    cause?: unknown,
   ) {
     super(`The ${dependency} service is unavailable.`, { cause });
   }
@@ -44,6 +42,11 @@ export function createFieldRefusal(field: string, message: string): Refusal {
   return new Refusal(400, 'invalid', message, { fields: { [field]: message } });
 }
 
+export function createUploadMissingRefusal(): Refusal {
+  const message = 'A photo is no longer available. Please add it again.';
+  return new Refusal(400, REFUSAL_CODES.uploadMissing, message);
+}
+
 export function createRateRefusal(message: string, retryAfterMs: number): Refusal {
   const retryAfterSeconds = Math.max(1, Math.ceil(retryAfterMs / 1000));
   return new Refusal(429, REFUSAL_CODES.rateLimited, message, { retryAfterSeconds });
@@ -59,6 +62,7 @@ const UNAVAILABLE_MESSAGES: Record<UnavailableError['dependency'], string> = {
   database: 'Turpai is unavailable right now. Please try again in a moment.',
   mail: 'We couldn’t send the e-mail. Please try again in a moment.',
   sms: 'We couldn’t send the SMS. Please try again in a moment.',
+  media: 'Photos are unavailable right now. Please try again in a moment.',
 };
 
 /** Maps any error to what the client is told, without internal detail. */
@@ -68,4 +72,8 @@ export function convertToRefusal(error: unknown): Refusal {
     return new Refusal(503, REFUSAL_CODES.unavailable, UNAVAILABLE_MESSAGES[error.dependency]);
   }
   return new Refusal(500, 'internal', 'Something went wrong on our side. Please try again.');
+}
+
+export function getRefusalBody({ code, message, details }: Refusal): RefusalBody {
+  return { code, message, fields: details.fields, orderId: details.orderId };
 }

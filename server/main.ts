@@ -20,6 +20,9 @@ await runCommand(async () => {
     sms: settings.SMS_GATEWAY_URL ? createKannelSender(settings.SMS_GATEWAY_URL) : null,
     logger,
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.close());
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    // A connection to a dependency that has stopped answering would keep the process alive.
+    process.on(signal, () => void server.close().then(() => process.exit()));
+  }
   logger.info(`Turpai is listening on ${server.url}`);
 });

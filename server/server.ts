@@ -1,20 +1,14 @@
-import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
-import { isIPv6, type AddressInfo } from 'node:net';
-import { getRequestListener } from '@hono/node-server';
 import { createApp } from './app';
 import { createDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
-import { ConfigurationError } from './errors';
-import { startScheduledJobs } from './services/scheduledJobs';
+import { closeHttpServer, createHttpServer, listenOn } from './http/httpServer';
+import { startSocketServer } from './services/live/socketServer';
 import { createMediaFiles } from './services/mediaFiles';
 import { createRateLimiters, DEFAULT_RATES, type Rates } from './services/rateLimiters';
+import { startScheduledJobs } from './services/scheduledJobs';
 import type { Services } from './services/services';
-import { startSocketServer } from './services/live/socketServer';
 
-const SHUTDOWN_TIMEOUT_MS = 10_000;
-
-export interface ServerOptions
+interface ServerOptions
   extends
     Pick<Services, 'authSecret' | 'mail' | 'sms' | 'logger'>,
     Partial<Pick<Services, 'corsOrigins' | 'trustedProxyHops' | 'getNow'>> {
@@ -51,32 +45,10 @@ async function createServices(options: ServerOptions): Promise<Services> {
   };
 }
 
-async function listenOn(httpServer: Server, host: string, port: number): Promise<string> {
-  await once(httpServer.listen(port, host), 'listening').catch((error: NodeJS.ErrnoException) => {
-    const problem = `Cannot listen on ${host}:${port} (${error.code}).`;
-    throw new ConfigurationError(`${problem} Set HOST and PORT to a free address.`);
-  });
-  const address = httpServer.address() as AddressInfo;
-  return `http://${isIPv6(host) ? `[${host}]` : host}:${address.port}`;
-}
-
-async function closeHttpServer(httpServer: Server): Promise<void> {
-  // close() ends only the connections that are idle at that moment.
-  const idleSweep = setInterval(() => httpServer.closeIdleConnections(), 50);
-  const deadline = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-  await new Promise((resolve) => httpServer.close(resolve));
-  clearInterval(idleSweep);
-  clearTimeout(deadline);
-}
-
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   await migrateDatabase(options.databaseUrl);
   const services = await createServices(options);
-  // Longer than a proxy's usual 60 s, so that the proxy never reuses a connection being closed.
-  const httpServer = createServer(
-    { keepAliveTimeout: 65_000 },
-    getRequestListener(createApp(services).fetch),
-  );
+  const httpServer = createHttpServer(createApp(services));
   const socketServer = await startSocketServer(httpServer, services, options.databaseUrl);
   const jobs = startScheduledJobs(services);
 

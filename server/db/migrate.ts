@@ -21,9 +21,19 @@ export async function connectClient(databaseUrl: string): Promise<pg.Client> {
   }
 }
 
+/** In another encoding, Urdu text cannot be stored or its length is counted in bytes. */
+async function assertUtf8Encoding(client: pg.Client): Promise<void> {
+  const { rowCount } = await client.query(`SELECT WHERE getdatabaseencoding() = 'UTF8'`);
+  if (rowCount) return;
+  throw new ConfigurationError(
+    'Set DATABASE_URL to a UTF-8 database, like one made by: createdb -T template0 -E UTF8 turpai',
+  );
+}
+
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const client = await connectClient(databaseUrl);
   try {
+    await assertUtf8Encoding(client);
     await runner({
       dbClient: client,
       dir: fileURLToPath(new URL('migrations', import.meta.url).href),

@@ -1,7 +1,7 @@
-import { zValidator } from '@hono/zod-validator';
 import type { Context, Env, MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { every } from 'hono/combine';
+import { validator } from 'hono/validator';
 import { z } from 'zod';
 import { LIMITS } from '../../domain/limits';
 import { idSchema } from '../../domain/wire';
@@ -15,7 +15,12 @@ type Validator<Target extends string, Output> = MiddlewareHandler<
 
 const MAX_REPORTED_ISSUES = 30;
 
-export function createValidationRefusal(error: z.core.$ZodError): Refusal {
+/** Replaces zod's own wording wherever a schema has no message. */
+function describeIssue({ path }: z.core.$ZodRawIssue): string {
+  return `${path?.join('.') || 'The request'} is missing or not valid.`;
+}
+
+function createValidationRefusal(error: z.core.$ZodError): Refusal {
   const fields: Record<string, string> = {};
   for (const { path, message } of error.issues.slice(0, MAX_REPORTED_ISSUES)) {
     if (path.length > 0) fields[path.join('.')] ??= message;
@@ -24,15 +29,13 @@ export function createValidationRefusal(error: z.core.$ZodError): Refusal {
 }
 
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
-  const result = schema.safeParse(input);
+  const result = schema.safeParse(input, { error: describeIssue });
   if (!result.success) throw createValidationRefusal(result.error);
   return result.data;
 }
 
 function createValidator(target: 'json' | 'query', schema: z.ZodType): MiddlewareHandler {
-  return zValidator(target, schema, (result) => {
-    if (!result.success) throw createValidationRefusal(result.error);
-  });
+  return validator(target, (input) => parseInput(schema, input));
 }
 
 const limitJsonSize = bodyLimit({

@@ -1,12 +1,16 @@
 import { access, constants, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { ConfigurationError } from '../errors';
+import { ConfigurationError, createNotFoundRefusal, UnavailableError } from '../errors';
 import { IMAGE_VARIANTS, type EncodedImage, type ImageVariant } from './imageEncoding';
 
 export interface MediaFiles {
   write(id: string, image: EncodedImage): Promise<void>;
   read(id: string, variant: ImageVariant): Promise<Buffer<ArrayBuffer>>;
   remove(id: string): Promise<void>;
+}
+
+function throwUnavailable(error: unknown): never {
+  throw new UnavailableError('media', error);
 }
 
 export async function createMediaFiles(directory: string): Promise<MediaFiles> {
@@ -27,9 +31,13 @@ export async function createMediaFiles(directory: string): Promise<MediaFiles> {
         IMAGE_VARIANTS.map((variant) =>
           writeFile(getPath(id, variant), image[variant], { flush: true }),
         ),
-      );
+      ).catch(throwUnavailable);
     },
-    read: (id, variant) => readFile(getPath(id, variant)),
+    read: (id, variant) =>
+      readFile(getPath(id, variant)).catch((error: NodeJS.ErrnoException) => {
+        if (error.code === 'ENOENT') throw createNotFoundRefusal('photo');
+        return throwUnavailable(error);
+      }),
     async remove(id) {
       await Promise.all(IMAGE_VARIANTS.map((variant) => rm(getPath(id, variant), { force: true })));
     },

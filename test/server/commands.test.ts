@@ -1,8 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { dropDatabase, replaceDatabaseName } from '../../dev/database';
+import { migrateDatabase } from '../../server/db/migrate';
 import { createCustomer, createOrder, createParties } from '../support/factories';
+import { startHalfOpenServer } from '../support/halfOpenServer';
 import { createHttpClient, getAllItems, getBody } from '../support/httpClient';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { startSmtpServer } from '../support/smtpServer';
@@ -23,7 +27,7 @@ function spawnCommand(commandArguments, settings = {}) {
     ...settings,
   };
   const child = spawn(process.execPath, ['--import', 'tsx', ...commandArguments], { env });
-  onTestFinished(() => void child.kill());
+  onTestFinished(() => void child.kill('SIGKILL'));
   return child;
 }
 
@@ -33,19 +37,35 @@ async function runToExit(commandArguments, settings?) {
   return { exitCode, stderr };
 }
 
+async function startReleaseServer(settings) {
+  const child = spawnCommand(['server/main.ts'], settings);
+  const [firstLine] = await once(child.stdout, 'data');
+  return { child, client: createHttpClient(String(firstLine).match(/http:[^"]+/)[0]) };
+}
+
 describe('the release server', () => {
   test('signs a user in over SMTP, and exits cleanly on SIGTERM', async () => {
     const smtpServer = await startSmtpServer();
     onTestFinished(smtpServer.close);
-    const child = spawnCommand(['server/main.ts'], { SMTP_URL: smtpServer.url });
-    const [firstLine] = await once(child.stdout, 'data');
-    const client = createHttpClient(String(firstLine).match(/http:[^"]+/)[0]);
+    const { child, client } = await startReleaseServer({ SMTP_URL: smtpServer.url });
 
     const email = 'release@example.com';
     await getBody(client.post('/auth/otp/request', { email }));
     const [, code] = smtpServer.messages[0].source.match(/(\d{6}) is your Turpai code/);
     expect((await client.post('/auth/otp/verify', { email, code })).body.user.email).toBe(email);
 
+    child.kill('SIGTERM');
+    expect(await once(child, 'exit')).toEqual([0, null]);
+  });
+
+  test('exits on SIGTERM although the database never confirms a close', async () => {
+    const databaseUrl = new URL(server.databaseUrl);
+    const { hostname, port } = databaseUrl;
+    databaseUrl.host = await startHalfOpenServer((socket) => {
+      const upstream = connect(Number(port || 5432), hostname).on('error', () => {});
+      socket.pipe(upstream).pipe(socket, { end: false });
+    });
+    const { child } = await startReleaseServer({ DATABASE_URL: databaseUrl.href });
     child.kill('SIGTERM');
     expect(await once(child, 'exit')).toEqual([0, null]);
   });
@@ -58,6 +78,18 @@ describe('the release server', () => {
     const result = await runToExit(['server/main.ts'], { [name]: getValue() });
     expect(result).toEqual({ exitCode: 1, stderr: expect.stringMatching(`^.*Set .*${name}.*\n$`) });
   });
+});
+
+test('a database that is not in UTF-8 is refused before it is migrated', async () => {
+  const name = `${new URL(server.databaseUrl).pathname.slice(1)}_ascii`;
+  const databaseUrl = replaceDatabaseName(server.databaseUrl, name);
+  await server.db.query(
+    `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'SQL_ASCII' LOCALE 'C'`,
+  );
+  onTestFinished(() => dropDatabase(databaseUrl));
+  await expect(migrateDatabase(databaseUrl)).rejects.toThrow(
+    'Set DATABASE_URL to a UTF-8 database',
+  );
 });
 
 describe('the admin command', () => {

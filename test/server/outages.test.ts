@@ -1,10 +1,12 @@
+import { mkdir, rm } from 'node:fs/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { UnavailableError } from '../../server/errors';
 import { startServer } from '../../server/server';
-import { buildBooking, createParties } from '../support/factories';
+import { buildBooking, createCustomer, createParties, uploadImage } from '../support/factories';
 import { createHttpClient, getAllItems } from '../support/httpClient';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { startTcpProxy } from '../support/tcpProxy';
+import { openSocket } from '../support/testSocket';
 
 const server = setUpTestServer();
 
@@ -47,6 +49,15 @@ test('the server answers 503 while the database is cut off, and recovers', async
   await expect.poll(getStatuses).toEqual([200, 200]);
 });
 
+test('a socket upgrade gets 503 while the database is cut off', async () => {
+  const { proxy, proxied } = await startProxiedServer();
+  const customer = await createCustomer(server);
+  const socket = await openSocket(proxied, customer);
+  proxy.disconnect();
+  await socket.closeCode;
+  await expect(openSocket(proxied, customer)).rejects.toThrow('503');
+});
+
 test('a connection lost inside a transaction leaves nothing written', async () => {
   const { proxy, client, booking } = await startProxiedServer();
   const response = await interruptBooking(client, booking, proxy.disconnect);
@@ -67,4 +78,13 @@ test('a code that could not be sent gets 503 and can be requested again at once'
     server.anonymous.post('/auth/otp/request', { email: 'outage@example.com' });
   expect([(await requestCode()).status, (await requestCode()).status]).toEqual([503, 204]);
   expect(server.logLines.join()).not.toContain('outage@example.com');
+});
+
+test('without its media directory, the server answers 404 to a read and 503 to an upload', async () => {
+  const customer = await createCustomer(server);
+  const photoUrl = await uploadImage(customer);
+  await rm(server.mediaDirectory, { recursive: true });
+  onTestFinished(() => mkdir(server.mediaDirectory));
+  expect((await customer.get(photoUrl)).status).toBe(404);
+  await expect(uploadImage(customer)).rejects.toThrow('503');
 });

@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createSmtpSender } from '../../server/services/mail';
 import { createKannelSender } from '../../server/services/sms';
+import { startHalfOpenServer } from '../support/halfOpenServer';
 import { startSmtpServer } from '../support/smtpServer';
 
 const MAIL = { to: 'sana@example.com', subject: 'Your code', text: '123456 is your code' };
@@ -44,6 +45,15 @@ describe('the SMTP sender', () => {
       'a@example.com',
       100,
     );
+    await expect(sender.send(MAIL)).rejects.toMatchObject({ dependency: 'mail' });
+  });
+
+  test('times out on a server that never finishes a reply', async () => {
+    const host = await startHalfOpenServer((socket) => {
+      const timer = setInterval(() => socket.write('250-Please wait\r\n'), 20);
+      socket.on('close', () => clearInterval(timer)).write('220 Ready\r\n');
+    });
+    const sender = createSmtpSender(`smtp://${host}`, 'a@example.com', 200);
     await expect(sender.send(MAIL)).rejects.toMatchObject({ dependency: 'mail' });
   });
 });

@@ -5,8 +5,14 @@ import { LIMITS } from '../../../domain/limits';
 import { CLOSE_CODES } from '../../../domain/socketEvents';
 import { startLiveEventListener } from '../../db/liveEventListener';
 import type { Session } from '../../db/sessions';
-import { convertToRefusal, createUnauthorizedRefusal, Refusal } from '../../errors';
+import {
+  convertToRefusal,
+  createUnauthorizedRefusal,
+  Refusal,
+  UnavailableError,
+} from '../../errors';
 import { authenticateToken } from '../../http/authentication';
+import { refuseConnection } from '../../http/errorHandler';
 import type { Services } from '../services';
 import { createFrameHandler } from './clientFrames';
 import { Connection } from './connection';
@@ -22,6 +28,12 @@ const WEB_SOCKET_OPTIONS = {
   clientTracking: false,
   closeTimeout: 2000,
 };
+
+const INVALID_UPGRADE_REFUSAL = new Refusal(
+  400,
+  'malformed',
+  'Only a WebSocket handshake on /ws may ask for an upgrade.',
+);
 
 /** An upgrade request whose token is being checked. */
 interface Handshake {
@@ -97,9 +109,17 @@ export async function startSocketServer(
     webSocket.on('close', () => registry.remove(connection));
   }
 
+  webSocketServer.on('wsClientError', (_error, stream) =>
+    refuseConnection(stream, INVALID_UPGRADE_REFUSAL),
+  );
   httpServer.on('upgrade', async (request, stream, head) => {
     stream.on('error', ignoreSocketError);
-    if (!listener.isConnected()) return void stream.destroy();
+    if (!webSocketServer.shouldHandle(request)) {
+      return refuseConnection(stream, INVALID_UPGRADE_REFUSAL);
+    }
+    if (!listener.isConnected()) {
+      return refuseConnection(stream, convertToRefusal(new UnavailableError('database')));
+    }
     const result = await authenticateUpgrade(request, stream);
     // A refusal also completes the upgrade: clients can read a close code but not an HTTP status.
     webSocketServer.handleUpgrade(request, stream, head, (webSocket) => {
