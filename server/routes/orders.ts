@@ -24,7 +24,7 @@ import {
   type OrderChangeContext,
 } from '../services/orders/orderChanges';
 import type { Services } from '../services/services';
-import { purgeExpiredUploads } from '../services/uploads';
+import { purgeDeletedUserUploads } from '../services/uploads';
 
 // The rest of the body is parsed once its kind is known, so that errors name the right field.
 const orderPatchSchema = z.looseObject({ version: versionSchema });
@@ -44,7 +44,7 @@ export function createOrderRoutes(services: Services): Hono {
       assertCurrentVersion('order', order.version, version);
       return applyChange({ tx, order, actor, now: getNow() });
     });
-    if (changed.isCustomerDeleted) await purgeExpiredUploads(services, changed.customerId);
+    if (changed.isCustomerDeleted) await purgeDeletedUserUploads(services, changed.customerId);
     return redactOrder(changed, userId);
   }
 

@@ -14,7 +14,8 @@ import { lockOwnShop, saveShop } from '../db/shops';
 import { anonymizeUser, lockUser } from '../db/users';
 import { Refusal } from '../errors';
 import { moveOrder } from './orders/orderChanges';
-import { purgeExpiredUploads, type UploadServices } from './uploads';
+import type { Services } from './services';
+import { purgeDeletedUserUploads } from './uploads';
 
 const PLACEHOLDER_NAMES: Record<Role, string> = {
   customer: FORMER_CUSTOMER_NAME,
@@ -59,7 +60,7 @@ async function cancelUnacceptedOrders(tx: Queryable, orderIds: string[], now: Da
   }
 }
 
-export async function deleteAccount(services: UploadServices, session: Session): Promise<void> {
+export async function deleteAccount(services: Services, session: Session): Promise<void> {
   const { userId, role } = session;
   const now = services.getNow();
   await services.db.runTransaction(async (tx) => {
@@ -76,5 +77,5 @@ export async function deleteAccount(services: UploadServices, session: Session):
     await expireUploads(tx, userId, now);
     await endUserSessions(tx, userId);
   });
-  await purgeExpiredUploads(services, userId);
+  await purgeDeletedUserUploads(services, userId);
 }

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { deleteUnreferencedMedia, insertMedia, lockExpiredMedia } from '../db/media';
+import { lockUser } from '../db/users';
 import { encodeImage } from './imageEncoding';
 import type { Services } from './services';
 
-export type UploadServices = Pick<Services, 'db' | 'mediaFiles' | 'getNow'>;
+type UploadServices = Pick<Services, 'db' | 'mediaFiles' | 'getNow'>;
 
 // A row is written before its files and deleted after them, so a crash never orphans a file.
 
@@ -15,7 +16,14 @@ export async function storeUpload(
   const image = await encodeImage(upload);
   const id = randomUUID();
   const media = await insertMedia(db, id, uploaderId, getNow());
-  await mediaFiles.write(id, image);
+  try {
+    await mediaFiles.write(id, image);
+    // Throws if the account was deleted meanwhile, because that deletion missed these files.
+    await lockUser(db, uploaderId);
+  } catch (error) {
+    await mediaFiles.remove(id);
+    throw error;
+  }
   return media;
 }
 
@@ -34,4 +42,11 @@ export async function purgeExpiredUploads(
       return expiredIds.length;
     });
   } while (batchSize > 0);
+}
+
+/** Runs after a commit, so a failure is only logged. The hourly job then retries. */
+export async function purgeDeletedUserUploads(services: Services, userId: string): Promise<void> {
+  await purgeExpiredUploads(services, userId).catch((error: unknown) =>
+    services.logger.error({ err: error }, 'Purging the uploads of a deleted user failed'),
+  );
 }
