@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { searchTextSchema } from './searchText';
 import { VERIFICATIONS, type Shop, type ShopProfile, type Verification } from './shops';
-import { reasonSchema } from './text';
+import { optionalNoteSchema, reasonSchema } from './text';
 import { pageQuerySchema, versionSchema } from './wire';
 
 /** The profile fields that a verifier approves. The others apply at once. */
@@ -33,10 +33,11 @@ export const shopDecisionSchema = z.discriminatedUnion(
   'decision',
   [
     z.object({ decision: z.literal('approve'), version: versionSchema }),
+    z.object({ decision: z.literal('reject'), version: versionSchema, reason: reasonSchema }),
     z.object({
-      decision: z.enum(['reject', 'revoke']),
+      decision: z.literal('revoke'),
       version: versionSchema,
-      reason: reasonSchema,
+      reason: optionalNoteSchema.transform((reason) => reason ?? 'No reason was given.'),
     }),
   ],
   'Choose approve, reject or revoke.',

@@ -121,6 +121,11 @@ describe('a verifier', () => {
     ).toHaveProperty('reason');
   });
 
+  test('may revoke without a reason', async () => {
+    const { body } = await postDecision(await createShopOwner(server), { decision: 'revoke' });
+    expect(body.verification).toBe('revoked');
+  });
+
   test('cannot revoke a shop that is not verified', async () => {
     expect(
       (await postDecision(await createPendingOwner(), { decision: 'revoke', reason: 'No' })).status,
