@@ -25,8 +25,10 @@ export interface Review {
 
 /** The author's view, available while the review is hidden too. */
 export interface OwnReview extends Review {
+  customerId: string;
   orderId: string;
   hidden: boolean;
+  reported: boolean;
 }
 
 /** The verifier's view. */

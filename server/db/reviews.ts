@@ -37,8 +37,10 @@ const REVIEW_COLUMNS = `r.id, r.shop_id AS "shopId", r.stars, r.text, r.reply,
   (SELECT display_name FROM users WHERE id = r.customer_id) AS "authorName",
   (SELECT category FROM orders WHERE id = r.order_id) AS category`;
 
-const MODERATED_REVIEW_COLUMNS = `${REVIEW_COLUMNS}, r.hidden, r.reported_at AS "reportedAt",
-  r.reported_at IS NOT NULL AS reported, (SELECT name FROM shops WHERE id = r.shop_id) AS "shopName"`;
+const FLAG_COLUMNS = 'r.hidden, r.reported_at IS NOT NULL AS reported';
+
+const MODERATED_REVIEW_COLUMNS = `${REVIEW_COLUMNS}, ${FLAG_COLUMNS}, r.reported_at AS "reportedAt",
+  (SELECT name FROM shops WHERE id = r.shop_id) AS "shopName"`;
 
 export async function lockReview(
   tx: Queryable,
@@ -128,7 +130,7 @@ export async function getOwnReview(
   reviewId: string,
 ): Promise<OwnReview> {
   const [review] = await db.query<OwnReview>(
-    `SELECT ${REVIEW_COLUMNS}, r.order_id AS "orderId", r.hidden
+    `SELECT ${REVIEW_COLUMNS}, ${FLAG_COLUMNS}, r.customer_id AS "customerId", r.order_id AS "orderId"
      FROM reviews r WHERE r.id = $1 AND r.customer_id = $2 AND r.deleted_at IS NULL`,
     [reviewId, customerId],
   );
