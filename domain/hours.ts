@@ -5,8 +5,7 @@ import { normalizeDigits } from './numbers';
 const MINUTES_PER_DAY = 24 * 60;
 
 /** Day 0 is Sunday. */
-export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
-export type Weekday = (typeof WEEKDAYS)[number];
+export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 export const WEEKDAYS_FROM_MONDAY: Weekday[] = [1, 2, 3, 4, 5, 6, 0];
 
 /** A `close` before `open` falls on the next day. Equal times mean all day. */

@@ -4,13 +4,14 @@ import { LIMITS } from './limits';
 import type { MeasurementProfile } from './measurements';
 import { normalizeDigits, optionalNumberInputSchema, parseRupees } from './numbers';
 import { ORDER_STATUSES, type OrderStatus } from './orderMoves';
+import { formatRupees } from './orderText';
 import { searchTextSchema } from './searchText';
 import { categorySchema, type Category } from './shops';
 import { createTextSchema, optionalNoteSchema, optionalStringSchema, reasonSchema } from './text';
 import { clientIdSchema, idSchema, mediaUrlSchema, pageQuerySchema, versionSchema } from './wire';
 
-export const FABRIC_SOURCES = ['customer', 'shop'] as const;
-export type FabricSource = (typeof FABRIC_SOURCES)[number];
+const FABRIC_SOURCES = ['customer', 'shop'] as const;
+type FabricSource = (typeof FABRIC_SOURCES)[number];
 
 export const DELIVERY_METHODS = ['pickup', 'delivery'] as const;
 export type DeliveryMethod = (typeof DELIVERY_METHODS)[number];
@@ -85,7 +86,7 @@ export const bookingSchema = z.object({
 export type BookingInput = z.input<typeof bookingSchema>;
 export type Booking = z.output<typeof bookingSchema>;
 
-const QUOTE_RANGE_MESSAGE = `The price must be between Rs 1 and Rs ${LIMITS.quotePkr.toLocaleString('en-US')}.`;
+const QUOTE_RANGE_MESSAGE = `The price must be between Rs 1 and ${formatRupees(LIMITS.quotePkr)}.`;
 
 const optionalQuoteSchema = optionalNumberInputSchema
   .transform((input) => (typeof input === 'string' ? (parseRupees(input) ?? NaN) : input))

@@ -89,7 +89,6 @@ export const shopProfileSchema = z.object({
   displayPhone: optionalStringSchema.pipe(displayPhoneSchema.nullable()),
   bookedUntil: optionalDateSchema,
 });
-export type ShopProfileInput = z.input<typeof shopProfileSchema>;
 export type ShopProfile = z.output<typeof shopProfileSchema>;
 
 /** False until the `bookedUntil` date has passed at the shop. Booking is allowed either way. */

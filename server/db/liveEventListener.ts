@@ -13,7 +13,7 @@ interface ListenerHandlers {
   onDisconnect(error: unknown): void;
 }
 
-export interface LiveEventListener {
+interface LiveEventListener {
   isConnected(): boolean;
   close(): void;
 }

@@ -2,7 +2,6 @@ import type { ServerEvent } from '../../domain/socketEvents';
 import type { Queryable } from './database';
 
 export type LiveEvent =
-  | { type: 'deliver'; userId: string; event: ServerEvent }
   | { type: 'broadcast'; userIds: string[]; exceptConnectionId: string | null; event: ServerEvent }
   | { type: 'session_ended'; userId: string; sessionId: string };
 

@@ -1,6 +1,5 @@
 import { DAY_MS } from '../../domain/dates';
-import { REFUSAL_CODES } from '../../domain/wire';
-import { Refusal } from '../errors';
+import { createUploadMissingRefusal } from '../errors';
 import { queryRow, type Queryable } from './database';
 import type { Session } from './sessions';
 import { buildCustomerOfShopCondition } from './shops';
@@ -93,10 +92,7 @@ export async function claimUploads(
     'UPDATE media SET expires_at = $3 WHERE uploader_id = $1 AND url = ANY ($2) RETURNING 1',
     [userId, distinctUrls, getExpiry(now)],
   );
-  if (rows.length < distinctUrls.length) {
-    const message = 'A photo is no longer available. Please add it again.';
-    throw new Refusal(400, REFUSAL_CODES.uploadMissing, message);
-  }
+  if (rows.length < distinctUrls.length) throw createUploadMissingRefusal();
 }
 
 export async function expireUploads(tx: Queryable, uploaderId: string, now: Date): Promise<void> {

@@ -34,8 +34,9 @@ export async function notifyUser(tx: Queryable, input: NewNotification, now: Dat
   );
   if (!notification) return;
   await publishLiveEvent(tx, {
-    type: 'deliver',
-    userId,
+    type: 'broadcast',
+    userIds: [userId],
+    exceptConnectionId: null,
     event: { type: 'notification', notification },
   });
 }

@@ -18,10 +18,12 @@ function buildStarCountsColumn(buildCount: (stars: Stars) => string): string {
   return `json_build_object(${entries.join()}) AS "starCounts"`;
 }
 
+export const STAR_COUNTS_COLUMN = buildStarCountsColumn((stars) => `star_counts[${stars}]`);
+
 /** Locks in id order, so that concurrent batches cannot deadlock. */
 export function lockTallies(tx: Queryable, shopIds: string[]): Promise<StoredTally[]> {
   return tx.query(
-    `SELECT id AS "shopId", ${buildStarCountsColumn((stars) => `star_counts[${stars}]`)},
+    `SELECT id AS "shopId", ${STAR_COUNTS_COLUMN},
        recent_star_points AS "recentStarPoints", recent_delivery_count AS "recentDeliveryCount",
        due_order_count AS "dueOrderCount", on_time_order_count AS "onTimeOrderCount",
        newest_expired_at AS "newestExpiredAt", oldest_recent_at AS "oldestRecentAt"

@@ -13,6 +13,7 @@ import {
 } from './pagination';
 import { createParameterList } from './parameters';
 import type { Session } from './sessions';
+import { STAR_COUNTS_COLUMN } from './shopTallies';
 
 export const SHOP_COLUMNS = `
   id, owner_id AS "ownerId", name, type, categories, description, photo_urls AS "photoUrls",
@@ -20,9 +21,7 @@ export const SHOP_COLUMNS = `
   time_zone AS "timeZone", display_phone AS "displayPhone", booked_until AS "bookedUntil",
   verification, rating_avg AS "ratingAvg", rating_count AS "ratingCount",
   trending_score AS "trendingScore", recent_delivery_count AS "recentDeliveryCount",
-  on_time_rate AS "onTimeRate", updated_at AS "updatedAt",
-  json_build_object(1, star_counts[1], 2, star_counts[2], 3, star_counts[3],
-                    4, star_counts[4], 5, star_counts[5]) AS "starCounts"`;
+  on_time_rate AS "onTimeRate", updated_at AS "updatedAt", ${STAR_COUNTS_COLUMN}`;
 
 const MANAGED_SHOP_COLUMNS = `${SHOP_COLUMNS}, version, reject_reason AS "rejectReason",
   pending_change AS "pendingChange", submitted_at AS "submittedAt"`;

@@ -1,6 +1,6 @@
 import { UnavailableError } from '../errors';
 
-export interface Sms {
+interface Sms {
   to: string;
   text: string;
 }

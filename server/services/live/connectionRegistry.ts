@@ -28,11 +28,6 @@ export class ConnectionRegistry {
 
   dispatchEvent(liveEvent: LiveEvent): void {
     switch (liveEvent.type) {
-      case 'deliver':
-        for (const connection of this.listByUser(liveEvent.userId)) {
-          connection.sendEvent(liveEvent.event);
-        }
-        return;
       case 'broadcast':
         for (const userId of liveEvent.userIds) {
           for (const connection of this.listByUser(userId)) {
