@@ -7,9 +7,8 @@ export function useSignOut(): Action<void> {
   const services = useServices();
   const user = useCurrentUser();
   return useAction(async () => {
-    // Signing out must work offline. The discarded token then expires on the server by itself.
+    // Signing out must work offline. `useTokenRevocation` tells the server afterwards.
     void services.push.unregister().catch(() => undefined);
-    await services.api.auth.signOut().catch(() => undefined);
     await clearAccount(services, user.id);
   });
 }

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createSessionService } from '../../src/services/session/sessionService';
 import { createMemorySessionStorage } from '../support/memoryStorage';
 
@@ -28,4 +28,31 @@ test('unreadable storage starts the app signed out', async () => {
     readSession: () => Promise.reject(new Error('Could not decrypt the value.')),
   });
   expect(service.getSession()).toBeNull();
+});
+
+test('a sign-out leaves no user on the device', async () => {
+  const storage = createMemorySessionStorage(SESSION);
+  await (await restoreService(storage)).signOut();
+  expect(await storage.readSession()).not.toHaveProperty('user');
+  expect((await restoreService(storage)).getSession()).toBeNull();
+});
+
+test('a token whose revocation failed is revoked after a restart, and then removed', async () => {
+  const storage = createMemorySessionStorage(SESSION);
+  const service = await restoreService(storage);
+  const revokeToken = vi.fn().mockRejectedValueOnce(new Error('No response.'));
+  await service.signOut();
+  await expect(service.revokeSignedOutToken(revokeToken)).rejects.toThrow();
+
+  await (await restoreService(storage)).revokeSignedOutToken(revokeToken);
+
+  expect(revokeToken.mock.calls).toEqual([['token'], ['token']]);
+  expect(await storage.readSession()).toBeNull();
+});
+
+test('a 401 that follows a sign-out is not reported as a rejected session', async () => {
+  const service = await restoreService(createMemorySessionStorage(SESSION));
+  await service.signOut();
+  await service.endSession();
+  expect(service.wasRejected()).toBe(false);
 });

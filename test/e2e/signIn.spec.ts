@@ -37,9 +37,22 @@ test('a new code can be requested after the countdown', async ({ server, openApp
   expect(server.senders.sent).toHaveLength(2);
 });
 
-test('a 401 returns to Sign in', async ({ server, openApp }) => {
+test('a 401 returns to Sign in, which says why', async ({ server, openApp }) => {
   const customer = await createCustomer(server);
   await customer.post('/auth/sign-out');
   const page = await openApp({ account: customer, path: '/orders' });
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+  await expect(page.getByText('Your sign-in has expired.')).toBeVisible();
+});
+
+test('a sign-out made offline revokes the token once back online', async ({ server, openApp }) => {
+  const customer = await createCustomer(server);
+  const page = await openApp({ account: customer, path: '/account' });
+  page.goOffline();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText('Offline. Connect to sign in.')).toBeVisible();
+
+  page.goOnline();
+
+  await expect.poll(async () => (await customer.get('/users/me')).status).toBe(401);
 });

@@ -12,7 +12,7 @@ export function SignOutRow(): ReactElement {
     <>
       <SettingsRow
         icon="log-out-outline"
-        label={signOut.isPending ? 'Signing out…' : 'Sign out'}
+        label="Sign out"
         onPress={unsentCount > 0 ? () => setIsConfirming(true) : signOut.run}
       />
       <Dialog
@@ -22,7 +22,6 @@ export function SignOutRow(): ReactElement {
         confirmLabel="Delete and sign out"
         cancelLabel="Stay signed in"
         destructive
-        busy={signOut.isPending}
         onConfirm={signOut.run}
         onCancel={() => setIsConfirming(false)}
       />

@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod';
 import { CODE_LENGTH, contactSchema, type Contact } from '../../../domain/auth';
+import { useTokenRevocation } from '../../components/auth/useTokenRevocation';
 import { WelcomeHeader } from '../../components/auth/WelcomeHeader';
+import { Banner } from '../../components/Banner';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { Card, CardHeader } from '../../components/Card';
@@ -46,7 +48,9 @@ const CONTACT_FIELDS = {
 } as const;
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
-  const { api } = useServices();
+  const { api, session } = useServices();
+  const wasRejected = useSyncExternalStore(session.onSessionChange, session.wasRejected);
+  useTokenRevocation();
   const insets = useSafeAreaInsets();
   const methods = useResource(['auth', 'methods'], () => api.auth.getSignInMethods());
   const [isRateLimited, setIsRateLimited] = useState(false);
@@ -73,6 +77,13 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
     <Screen>
       <View style={{ height: insets.top }} />
       <OfflineBanner detail="Connect to sign in." />
+      {wasRejected && (
+        <Banner
+          fullWidth
+          icon="time-outline"
+          message="Your sign-in has expired. Sign in again to carry on where you left off."
+        />
+      )}
       <FormLayout
         footer={
           <BottomBar note="Free for customers. No hidden charges.">

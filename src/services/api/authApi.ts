@@ -1,13 +1,13 @@
 import type { AxiosInstance } from 'axios';
 import type { CodeVerification, Contact, SignInMethods, SignInResult } from '../../../domain/auth';
-
-const SIGN_OUT_TIMEOUT_MS = 4000;
+import { ApiError } from './http';
 
 export interface AuthApi {
   getSignInMethods(): Promise<SignInMethods>;
   requestCode(contact: Contact): Promise<void>;
   verifyCode(verification: CodeVerification): Promise<SignInResult>;
-  signOut(): Promise<void>;
+  /** Revokes `accessToken`, by default the session's. A token that is already invalid succeeds. */
+  signOut(accessToken?: string): Promise<void>;
 }
 
 export function createAuthApi(http: AxiosInstance): AuthApi {
@@ -17,8 +17,13 @@ export function createAuthApi(http: AxiosInstance): AuthApi {
       await http.post('/auth/otp/request', contact);
     },
     verifyCode: async (verification) => (await http.post('/auth/otp/verify', verification)).data,
-    async signOut() {
-      await http.post('/auth/sign-out', undefined, { timeout: SIGN_OUT_TIMEOUT_MS });
+    async signOut(accessToken) {
+      const headers = { Authorization: accessToken && `Bearer ${accessToken}` };
+      try {
+        await http.post('/auth/sign-out', undefined, { headers });
+      } catch (error) {
+        if (!(error instanceof ApiError) || error.status !== 401) throw error;
+      }
     },
   };
 }

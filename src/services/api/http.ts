@@ -73,7 +73,7 @@ export function createHttp({ apiUrl, session, network }: HttpOptions): AxiosInst
   // Synchronous, so that a request carries the token of the account that made it.
   http.interceptors.request.use(
     (config) => {
-      config.headers.Authorization = getAuthorization();
+      config.headers.Authorization ??= getAuthorization();
       return config;
     },
     null,
