@@ -1,6 +1,6 @@
 import type { Message, Thread } from '../../../domain/chat';
 import type { ServerEvent } from '../../../domain/socketEvents';
-import { createEmitter } from '../../utils/emitter';
+import { createReplayEmitter } from '../../utils/replayEmitter';
 import { waitForDelay } from '../socket/timing';
 import type { ChatContext } from './chatContext';
 import type { ChatClient } from './chatService';
@@ -20,7 +20,7 @@ const PREFETCHED_THREAD_COUNT = 10;
 /** Joins the modules of one account's chat. They run until `context.signal` aborts. */
 export function startChatClient(context: ChatContext): ChatClient {
   const { api, socket, store, userId, signal, createId } = context;
-  const incomingMessages = createEmitter<{ message: Message; thread: Thread }>();
+  const incomingMessages = createReplayEmitter<{ message: Message; thread: Thread }>();
   const cacheRestored = startOfflineCache(context);
   const outbox = createOutbox(context);
   const requestSync = createSyncScheduler(context, syncThreads);

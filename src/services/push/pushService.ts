@@ -1,6 +1,7 @@
 import type { UserNotification } from '../../../domain/notifications';
 import type { DevicePlatform } from '../../../domain/users';
 import type { Unsubscribe } from '../../utils/emitter';
+import { createReplayEmitter } from '../../utils/replayEmitter';
 import type { NotificationsApi } from '../api/notificationsApi';
 import type { SocketConnection } from '../socket/socketConnection';
 import { getAccountKey, type StorageService } from '../storage/storageService';
@@ -12,7 +13,7 @@ export interface PushService {
   register(userId: string): Promise<void>;
   unregister(): Promise<void>;
   onNotification(listener: (notification: UserNotification) => void): Unsubscribe;
-  /** Called whenever delivery starts or resumes. Earlier notifications are not replayed. */
+  /** Called whenever delivery starts or resumes. Notifications missed before then are not delivered. */
   onConnect(listener: () => void): Unsubscribe;
 }
 
@@ -33,6 +34,13 @@ export function createPushService({
   createId,
 }: PushOptions): PushService {
   let deviceToken: string | null = null;
+  // The socket opens before the first screen has mounted and subscribed.
+  const notifications = createReplayEmitter<UserNotification>();
+  socket.onEvent((event) => {
+    if (event.type === 'notification') notifications.emit(event.notification);
+  });
+  // The next connection may belong to another account.
+  socket.onOpenChange(notifications.discardPending);
 
   return {
     async register(userId) {
@@ -47,10 +55,7 @@ export function createPushService({
       deviceToken = null;
       if (token !== null) await api.notifications.deleteDeviceToken(token);
     },
-    onNotification: (listener) =>
-      socket.onEvent((event) => {
-        if (event.type === 'notification') listener(event.notification);
-      }),
+    onNotification: notifications.subscribe,
     onConnect: (listener) =>
       socket.onOpenChange((isOpen) => {
         if (isOpen) listener();

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { createCustomer, createOrder, createParties } from '../../support/factories';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { openDevice, pollValue } from './testDevice';
@@ -43,4 +43,34 @@ it('delivers a notification over the socket that chat uses', async () => {
   const order = await createOrder(parties);
 
   await pollValue(() => notifications).toMatchObject([{ kind: 'order_booked', orderId: order.id }]);
+});
+
+async function receiveWithoutListener() {
+  const parties = await createParties(server);
+  const device = await openDevice(server, parties.owner);
+  const eventTypes = [];
+  device.socket.onEvent(({ type }) => eventTypes.push(type));
+  await createOrder(parties);
+  await pollValue(() => eventTypes).toContain('notification');
+  return device;
+}
+
+it('delivers a notification that preceded the first listener, once', async () => {
+  const { push } = await receiveWithoutListener();
+  const listener = vi.fn();
+
+  push.onNotification(listener)();
+  push.onNotification(listener);
+
+  expect(listener).toHaveBeenCalledOnce();
+});
+
+it('drops an undelivered notification when the session ends', async () => {
+  const device = await receiveWithoutListener();
+  const listener = vi.fn();
+
+  await device.stop();
+  device.push.onNotification(listener);
+
+  expect(listener).not.toHaveBeenCalled();
 });
