@@ -24,6 +24,7 @@ test('a photo is retried after a failed upload, and opens full screen', async ({
     page.getByRole('button', { name: 'Send photos' }),
     await createImage(640, 480).jpeg().toBuffer(),
   );
+  await page.getByRole('dialog').getByRole('button', { name: 'Send' }).dblclick();
   await page.getByRole('button', { name: 'Retry' }).click();
   await page.getByRole('button', { name: /You: Photo.*Sent/ }).click();
 

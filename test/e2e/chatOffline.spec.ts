@@ -1,3 +1,4 @@
+import { createOrder } from '../support/factories';
 import { createChatParties, createMessages, getStoredTexts } from '../support/messageFactories';
 import { getBubbles, sendText } from './support/chat';
 import { expect, test } from './support/fixtures';
@@ -38,6 +39,21 @@ test('the offline queue of a new chat survives a reload', async ({ server, openA
   await shopPage.getByRole('button', { name: 'Sana, 2 unread, Second' }).click();
   await expect(getBubbles(shopPage)).toHaveText([/Second/, /First/]);
   await expect(getBubbles(page, 'Read')).toHaveText([/Second/, /First/]);
+});
+
+test('an order’s card keeps its details after an offline restart', async ({ server, openApp }) => {
+  const { threadId, ...parties } = await createChatParties(server);
+  const { id: orderId, number } = await createOrder(parties, { status: 'cutting' });
+  await createMessages(server, parties.owner, threadId, [{ text: 'Which lining?', orderId }]);
+  const page = await openApp({ account: parties.customer, path: `/chats/${threadId}` });
+  const card = page.getByRole('button', { name: `Order #${number} Cutting` });
+  await expect(card).toBeVisible();
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Which lining?'));
+
+  page.goOffline();
+  await page.reload();
+
+  await expect(card).toBeVisible();
 });
 
 test('chat and booking work while the system falsely reports no connection', async ({

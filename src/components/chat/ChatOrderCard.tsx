@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DUE_STATUSES } from '../../../domain/dueDates';
-import type { Order } from '../../../domain/orders';
 import { STATUS_LABELS } from '../../../domain/orderText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useOrder } from '../../hooks/useOrder';
 import { useStyles } from '../../hooks/useStyles';
 import { formatDate } from '../../utils/formatDate';
 import { CATEGORY_LABELS } from '../../utils/labels';
@@ -14,6 +12,7 @@ import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { STATUS_ICONS } from '../orders/statusAppearance';
+import { useOrderCardDetails, type OrderCardDetails } from './useOrderCardDetails';
 
 const createStyles = defineStyles(({ colors, spacing, radii }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
@@ -27,14 +26,14 @@ const createStyles = defineStyles(({ colors, spacing, radii }) => ({
   text: { flex: 1 },
 }));
 
-function formatOrderProgress({ status, dueDate, category }: Order): string {
+function formatOrderProgress({ status, dueDate, category }: OrderCardDetails): string {
   const isDue = dueDate !== null && DUE_STATUSES.includes(status);
   return `${STATUS_LABELS[status]} · ${isDue ? `due ${formatDate(dueDate)}` : CATEGORY_LABELS[category]}`;
 }
 
 function OrderLabel({ orderId }: { orderId: string }): ReactElement {
   const styles = useStyles(createStyles);
-  const { data: order, error } = useOrder(orderId);
+  const { data: order, error } = useOrderCardDetails(orderId);
   const placeholder = error ? 'The details didn’t load' : 'Loading…';
   return (
     <>

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { messageTextSchema } from '../../../domain/chat';
 import { isBlank } from '../../../domain/text';
+import { useServices } from '../../context/ServicesContext';
 import { useChatClient, useChatState } from '../../hooks/useChat';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useStyles } from '../../hooks/useStyles';
@@ -15,6 +16,7 @@ import { BottomBar } from '../BottomBar';
 import { IconButton } from '../IconButton';
 import { createInputStyles } from '../inputStyles';
 import { OrderAttachment } from './ChatOrderCard';
+import { SendPhotosSheet } from './SendPhotosSheet';
 
 const MAX_PICKED_PHOTO_COUNT = 10;
 
@@ -40,8 +42,10 @@ export function Composer({ target, onDetachOrder }: ComposerProps): ReactElement
   const styles = useStyles(createStyles);
   const inputStyles = useStyles(createInputStyles);
   const { colors } = useTheme();
+  const { photos } = useServices();
   const chat = useChatClient();
   const { pickPhotos, isPicking, settingsDialog } = usePhotoPicker();
+  const [pickedUris, setPickedUris] = useState<string[]>([]);
   const draft = useChatState((state) => state.drafts[threadId] ?? '');
   const { success: canSend, error } = messageTextSchema.safeParse(draft);
   const errorMessage = isBlank(draft) ? undefined : error?.issues[0]?.message;
@@ -63,12 +67,17 @@ export function Composer({ target, onDetachOrder }: ComposerProps): ReactElement
     chat.setDraft(threadId, '');
   }
 
-  async function sendPhotos(): Promise<void> {
-    const localUris = await pickPhotos(MAX_PICKED_PHOTO_COUNT);
-    localUris.forEach((localUri, index) => {
+  function sendPhotos(): void {
+    pickedUris.forEach((localUri, index) => {
       const photoTarget = index === 0 ? target : { ...target, orderId: undefined };
       void finishSending(chat.sendPhoto(photoTarget, localUri));
     });
+    setPickedUris([]);
+  }
+
+  function discardPhotos(): void {
+    pickedUris.forEach((localUri) => void photos.deletePhoto(localUri));
+    setPickedUris([]);
   }
 
   return (
@@ -86,7 +95,7 @@ export function Composer({ target, onDetachOrder }: ComposerProps): ReactElement
           variant="plain"
           tone="brand"
           disabled={isPicking}
-          onPress={sendPhotos}
+          onPress={() => pickPhotos(MAX_PICKED_PHOTO_COUNT).then(setPickedUris)}
         />
         <View style={[inputStyles.box, styles.box, Boolean(errorMessage) && inputStyles.invalid]}>
           <TextInput
@@ -112,6 +121,9 @@ export function Composer({ target, onDetachOrder }: ComposerProps): ReactElement
           onPress={sendDraft}
         />
       </View>
+      {pickedUris.length > 0 && (
+        <SendPhotosSheet localUris={pickedUris} onSend={sendPhotos} onDiscard={discardPhotos} />
+      )}
       {settingsDialog}
     </BottomBar>
   );

@@ -3,7 +3,7 @@ import type { DeliveryStatus } from '../../utils/messageRows';
 import type { ColorName } from '../../utils/theme';
 import { Icon, type IconName } from '../Icon';
 
-export const DELIVERY_LABELS: Record<DeliveryStatus, string> = {
+export const DELIVERY_STATUS_LABELS: Record<DeliveryStatus, string> = {
   pending: 'Pending',
   refused: 'Not sent',
   sent: 'Sent',

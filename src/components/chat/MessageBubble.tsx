@@ -9,7 +9,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Photo } from '../photos/Photo';
 import { Touchable } from '../Touchable';
-import { DELIVERY_LABELS, DeliveryMark } from './DeliveryMark';
+import { DELIVERY_STATUS_LABELS, DeliveryMark } from './DeliveryMark';
 import { UploadProgress } from './UploadProgress';
 
 interface MessageBubbleProps {
@@ -49,7 +49,7 @@ export function MessageBubble({
   const summary = `${formatMessagePreview(message)}, ${time}`;
   const bubbleProps = {
     'aria-label': status
-      ? `You: ${summary}, ${DELIVERY_LABELS[status]}`
+      ? `You: ${summary}, ${DELIVERY_STATUS_LABELS[status]}`
       : `${partyName}: ${summary}`,
     style: [styles.bubble, status ? styles.own : styles.received],
   };
@@ -57,7 +57,7 @@ export function MessageBubble({
   const footer = (
     <View style={[styles.row, styles.footer]}>
       <AppText variant="tab" weight="regular" tone={footerTone}>
-        {isQueued ? DELIVERY_LABELS[status] : time}
+        {isQueued ? DELIVERY_STATUS_LABELS[status] : time}
       </AppText>
       {status && <DeliveryMark status={status} tone={footerTone} />}
     </View>

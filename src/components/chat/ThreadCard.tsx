@@ -13,7 +13,7 @@ import { CountBadge } from '../Badge';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Avatar } from '../photos/Avatar';
-import { DELIVERY_LABELS, DeliveryMark } from './DeliveryMark';
+import { DELIVERY_STATUS_LABELS, DeliveryMark } from './DeliveryMark';
 
 export const THREAD_AVATAR_SIZE = 48;
 
@@ -41,7 +41,7 @@ export function ThreadCard({ row, onPress }: ThreadCardProps): ReactElement {
 
   const shown = draft ? { text: draft, imageUrl: null, status: null } : lastMessage;
   const preview = formatMessagePreview(shown);
-  const flag = hasFailure ? DELIVERY_LABELS.refused : draft && 'Draft';
+  const flag = hasFailure ? DELIVERY_STATUS_LABELS.refused : draft && 'Draft';
   const status = flag ? null : shown.status;
   const time = dayjs(timestamp).isSame(now, 'day')
     ? formatTime(timestamp)
@@ -52,7 +52,7 @@ export function ThreadCard({ row, onPress }: ThreadCardProps): ReactElement {
     flag,
     preview,
     time,
-    status && DELIVERY_LABELS[status],
+    status && DELIVERY_STATUS_LABELS[status],
   ];
 
   return (

@@ -16,7 +16,7 @@ export function ChatsScreen({ navigation }: TabScreenProps<'Chats'>): ReactEleme
   const guidance = isCustomer
     ? {
         hint: 'Message a shop from its profile or from an order. No phone number needed.',
-        action: { label: 'Find a tailor', onPress: () => navigation.navigate('Discover') },
+        action: { label: 'Discover tailors', onPress: () => navigation.navigate('Discover') },
       }
     : { hint: 'Customers’ messages will show here. You can also start a chat from an order.' };
 
