@@ -9,10 +9,10 @@ import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
 import type { MessageTarget } from '../../services/chat/chatState';
 import { isRightToLeft } from '../../utils/textDirection';
-import { defineStyles } from '../../utils/theme';
+import { defineStyles, MAX_FONT_SCALE } from '../../utils/theme';
 import { showToast } from '../../utils/toast';
-import { AppText } from '../AppText';
 import { BottomBar } from '../BottomBar';
+import { FieldError } from '../Field';
 import { IconButton } from '../IconButton';
 import { createInputStyles } from '../inputStyles';
 import { OrderAttachment } from './ChatOrderCard';
@@ -83,11 +83,7 @@ export function Composer({ target, onDetachOrder }: ComposerProps): ReactElement
   return (
     <BottomBar>
       {orderId ? <OrderAttachment orderId={orderId} onRemove={onDetachOrder} /> : null}
-      {errorMessage ? (
-        <AppText role="alert" variant="caption" tone="critical">
-          {errorMessage}
-        </AppText>
-      ) : null}
+      {errorMessage ? <FieldError message={errorMessage} /> : null}
       <View style={styles.row}>
         <IconButton
           icon="image-outline"
@@ -102,6 +98,7 @@ export function Composer({ target, onDetachOrder }: ComposerProps): ReactElement
             aria-label="Message"
             placeholder="Message"
             multiline
+            maxFontSizeMultiplier={MAX_FONT_SCALE.default}
             value={draft}
             onChangeText={(text) => chat.setDraft(threadId, text)}
             placeholderTextColor={colors.inkFaint}

@@ -26,8 +26,8 @@ export function MessageFailure({ clientId, reason }: MessageFailureProps): React
   const styles = useStyles(createStyles);
   const chat = useChatClient();
   return (
-    <View style={styles.failure}>
-      <AppText aria-live="polite" variant="caption" tone="critical" align="right">
+    <View aria-live="polite" style={styles.failure}>
+      <AppText variant="caption" tone="critical" align="right">
         {reason}
       </AppText>
       <View style={styles.actions}>

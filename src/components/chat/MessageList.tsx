@@ -76,6 +76,8 @@ export function MessageList({ messages, partyName }: MessageListProps): ReactEle
         ListFooterComponent={
           messages.hasMore ? <View style={styles.older}>{renderOlderStatus()}</View> : null
         }
+        // Android's default of true breaks selectable text and the scroll anchor.
+        removeClippedSubviews={false}
         initialNumToRender={16}
         onEndReached={messages.hasLoadMoreFailed ? undefined : messages.loadMore}
         onEndReachedThreshold={0.5}

@@ -26,6 +26,7 @@ export function OrdersHeader({
     <>
       <SegmentedControl
         label="Orders to show"
+        compact
         options={options}
         value={group}
         onChange={onSelectGroup}
