@@ -17,6 +17,8 @@ export default {
     testMatch: ['<rootDir>/test/app/**/*.test.tsx'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/app/support/nativeModuleMocks.cjs'],
+    // The entry that Metro uses. Worklets do not compile correctly from the CommonJS build.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
   })),
 };

@@ -1,10 +1,10 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import {
   useCallback,
   useEffect,
@@ -15,17 +15,15 @@ import {
   type ReactNode,
 } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSheetRegistration } from '../context/SheetContext';
 import { useStyles } from '../hooks/useStyles';
 import { useTheme } from '../hooks/useTheme';
 import { defineStyles } from '../utils/theme';
-import { AppText } from './AppText';
 import { DiscardDialog } from './Dialog';
-import { IconButton } from './IconButton';
+import { SHEET_ANIMATION, SheetBody } from './SheetBody';
 
 const FULL_HEIGHT = ['100%'];
-const ANIMATION = { duration: 220 };
 
 interface SheetProps {
   visible: boolean;
@@ -55,14 +53,6 @@ const createStyles = defineStyles(({ colors, spacing, radii }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.hairline,
   },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginRight: -spacing.sm,
-    marginBottom: -spacing.sm,
-  },
-  title: { flex: 1 },
 }));
 
 function SheetContainer({ children }: PropsWithChildren): ReactElement {
@@ -83,8 +73,10 @@ function SheetHandle(): ReactElement {
 }
 
 export function Sheet({ visible, ...sheetProps }: SheetProps): ReactNode {
+  // The portal is above the navigator, so the sheet would cover a screen that a toast or link opens.
+  const isScreenFocused = useIsFocused();
   // BottomSheetModal slides out by itself when it is unmounted.
-  return visible ? <OpenSheet {...sheetProps} /> : null;
+  return visible && isScreenFocused ? <OpenSheet {...sheetProps} /> : null;
 }
 
 function OpenSheet({
@@ -97,9 +89,9 @@ function OpenSheet({
   const styles = useStyles(createStyles);
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const modalRef = useRef<BottomSheetModal>(null);
   const [isConfirming, setIsConfirming] = useState(false);
+  useSheetRegistration();
 
   const requestClose = useCallback(() => {
     if (isDirty) setIsConfirming(true);
@@ -151,7 +143,8 @@ function OpenSheet({
         accessibilityRole={null}
         accessibilityLabel={null}
         stackBehavior="push"
-        animationConfigs={ANIMATION}
+        animationConfigs={SHEET_ANIMATION}
+        overDragResistanceFactor={0}
         topInset={insets.top + spacing.xxl}
         snapPoints={fullHeight ? FULL_HEIGHT : undefined}
         enableDynamicSizing={!fullHeight}
@@ -162,25 +155,9 @@ function OpenSheet({
         handleComponent={SheetHandle}
         onDismiss={handleDismiss}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            role="dialog"
-            aria-label={title}
-            // The sheet is sized by its content, so this padding lifts it above the keyboard.
-            style={[
-              styles.content,
-              { paddingBottom: Math.max(keyboardHeight, insets.bottom) + spacing.lg },
-            ]}
-          >
-            <View style={styles.header}>
-              <AppText role="heading" variant="title" align="left" style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton icon="close" label="Close" variant="plain" onPress={requestClose} />
-            </View>
-            {children}
-          </View>
-        </BottomSheetScrollView>
+        <SheetBody title={title} onClose={requestClose}>
+          {children}
+        </SheetBody>
       </BottomSheetModal>
       <DiscardDialog
         visible={isConfirming}

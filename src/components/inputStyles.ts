@@ -28,7 +28,13 @@ export const createInputStyles = defineStyles(({ colors, spacing, radii, sizes, 
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 88, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  // Longer text scrolls inside the field, so that all of the field fits above the keyboard.
+  multiline: {
+    minHeight: 88,
+    maxHeight: 200,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
   rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
   value: { flex: 1, paddingVertical: spacing.md },
 }));

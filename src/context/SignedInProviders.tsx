@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useLiveNotifications } from '../hooks/useLiveNotifications';
 import { useMessageToasts } from '../hooks/useMessageToasts';
 import { useUserRefresh } from '../hooks/useUserRefresh';
 import { DiscoverProvider } from './DiscoverContext';
+import { SheetProvider } from './SheetContext';
 
 /** State and subscriptions that last as long as one account is signed in. */
 export function SignedInProviders({ children }: PropsWithChildren): ReactElement {
@@ -13,7 +13,7 @@ export function SignedInProviders({ children }: PropsWithChildren): ReactElement
   // Sheets render in this provider, so it is the innermost one.
   return (
     <DiscoverProvider>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetProvider>{children}</SheetProvider>
     </DiscoverProvider>
   );
 }
