@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { isRightToLeft } from '../utils/textDirection';
-import type { ColorName, FontWeight, TextVariant } from '../utils/theme';
+import { MAX_FONT_SCALE, type ColorName, type FontWeight, type TextVariant } from '../utils/theme';
 
 /** Urdu glyphs are taller than Latin ones and would be clipped at the same line height. */
 const URDU_LINE_HEIGHT_RATIO = 1.65;
@@ -40,6 +40,7 @@ export function AppText({
   return (
     <TextSpan
       tone={tone}
+      maxFontSizeMultiplier={MAX_FONT_SCALE.default}
       style={[
         variantStyle,
         isUrdu && {

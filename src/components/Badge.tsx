@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStyles } from '../hooks/useStyles';
 import { useTheme } from '../hooks/useTheme';
-import { defineStyles, type Tone } from '../utils/theme';
+import { defineStyles, MAX_FONT_SCALE, type Tone } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -62,7 +62,12 @@ export function CountBadge({ count, style }: CountBadgeProps): ReactNode {
   if (count === 0) return null;
   return (
     <View style={[styles.count, style]}>
-      <AppText variant="tab" weight="bold" tone="onSolid">
+      <AppText
+        variant="tab"
+        weight="bold"
+        tone="onSolid"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+      >
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </AppText>
     </View>

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStyles } from '../hooks/useStyles';
 import { defineStyles } from '../utils/theme';
 import { AppText } from './AppText';
@@ -21,9 +21,14 @@ const createStyles = defineStyles(({ spacing }) => ({
 }));
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  // Text ignores `aria-live`, and iOS has no live regions at all.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
-    <AppText role="alert" aria-live="polite" variant="caption" tone="critical">
+    <AppText role="alert" variant="caption" tone="critical">
       {message}
     </AppText>
   );

@@ -3,6 +3,7 @@ import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStyles } from '../hooks/useStyles';
 import { useTheme } from '../hooks/useTheme';
 import { isRightToLeft } from '../utils/textDirection';
+import { MAX_FONT_SCALE } from '../utils/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { createInputStyles } from './inputStyles';
@@ -33,6 +34,7 @@ export function SearchField({
         placeholder={placeholder}
         placeholderTextColor={colors.inkFaint}
         cursorColor={colors.brand}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.default}
         value={value}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}

@@ -1,8 +1,10 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { countCodePoints } from '../../domain/text';
 import { useStyles } from '../hooks/useStyles';
 import { useTheme } from '../hooks/useTheme';
 import { isRightToLeft } from '../utils/textDirection';
+import { MAX_FONT_SCALE } from '../utils/theme';
 import { AppText } from './AppText';
 import { Field } from './Field';
 import { createInputStyles } from './inputStyles';
@@ -36,7 +38,7 @@ export function TextField({
   const styles = useStyles(createInputStyles);
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const counter = maxLength === undefined ? undefined : `${[...value].length} / ${maxLength}`;
+  const counter = maxLength === undefined ? undefined : `${countCodePoints(value)} / ${maxLength}`;
   return (
     <Field label={label} counter={counter} hint={hint} error={error} style={style}>
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
@@ -47,6 +49,7 @@ export function TextField({
           value={value}
           placeholderTextColor={colors.inkFaint}
           cursorColor={colors.brand}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.default}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -36,7 +36,7 @@ function ToastCard({ icon, tone, text1, text2, isVisible, onPress }: ToastCardPr
   // The library only moves a hidden toast off screen, where screen readers still reach it.
   if (!isVisible) return null;
   return (
-    <View role="alert" aria-live="polite" style={styles.frame}>
+    <View role="alert" style={styles.frame}>
       <Touchable onPress={onPress} style={styles.card}>
         <IconTile icon={icon} tone={tone} size={32} shape="circle" />
         <View style={styles.text}>

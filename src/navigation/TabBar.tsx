@@ -10,7 +10,7 @@ import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { useStyles } from '../hooks/useStyles';
 import { useTabBadges } from '../hooks/useTabBadges';
-import { defineStyles } from '../utils/theme';
+import { defineStyles, MAX_FONT_SCALE } from '../utils/theme';
 import type { TabDefinition } from './roleTabs';
 
 // VoiceOver has no trait for the tab role.
@@ -73,7 +73,7 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactE
               tone={tone}
               weight={isSelected ? 'bold' : 'medium'}
               align="center"
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
               style={styles.label}
             >
               {label}

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { getErrorMessage } from '../services/api/http';
 
@@ -11,6 +12,7 @@ interface ToastOptions {
 
 export function showToast(message: string, options: ToastOptions = {}): void {
   const { type = 'success', detail, onPress } = options;
+  AccessibilityInfo.announceForAccessibility(detail ? `${message}. ${detail}` : message);
   Toast.show({
     type,
     text1: message,

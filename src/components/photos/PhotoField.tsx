@@ -6,7 +6,7 @@ import { usePhotoUploads } from '../../hooks/usePhotoUploads';
 import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
 import { isServerPath, type DraftPhoto } from '../../utils/draftPhoto';
-import { defineStyles } from '../../utils/theme';
+import { defineStyles, MAX_FONT_SCALE } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Field } from '../Field';
 import { Icon } from '../Icon';
@@ -109,7 +109,12 @@ export function PhotoField({
             ) : (
               <Icon name="camera-outline" size={24} tone="brand" />
             )}
-            <AppText variant="footnote" weight="medium" tone="brand">
+            <AppText
+              variant="footnote"
+              weight="medium"
+              tone="brand"
+              maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+            >
               Add photo
             </AppText>
           </Touchable>

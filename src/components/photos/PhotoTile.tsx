@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { UploadState } from '../../hooks/usePhotoUploads';
 import { useStyles } from '../../hooks/useStyles';
-import { defineStyles } from '../../utils/theme';
+import { defineStyles, MAX_FONT_SCALE } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
@@ -105,7 +105,11 @@ export function PhotoTile({
           style={styles.footer}
         >
           <View style={styles.pill}>
-            <AppText variant="tab" style={styles.pillText}>
+            <AppText
+              variant="tab"
+              maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+              style={styles.pillText}
+            >
               Make cover
             </AppText>
           </View>
