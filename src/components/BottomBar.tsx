@@ -1,7 +1,6 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../hooks/useBottomInset';
 import { useStyles } from '../hooks/useStyles';
 import { defineStyles } from '../utils/theme';
 import { AppText } from './AppText';
@@ -23,10 +22,9 @@ const createStyles = defineStyles(({ colors, spacing }) => ({
 
 export function BottomBar({ children, secondary, note }: BottomBarProps): ReactElement {
   const styles = useStyles(createStyles);
-  const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = useBottomInset();
   return (
-    <View style={[styles.bar, !isAboveTabBar && { paddingBottom: insets.bottom }]}>
+    <View style={[styles.bar, { paddingBottom: bottomInset }]}>
       <View style={styles.content}>
         <View style={styles.actions}>
           {secondary}

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../hooks/useBottomInset';
 import type { PagedItems } from '../hooks/usePagedList';
 import { useStyles } from '../hooks/useStyles';
 import { useTheme } from '../hooks/useTheme';
@@ -14,10 +14,7 @@ import { SkeletonList } from './Skeleton';
 // By default FlashList anchors the first visible row, which hides rows added above it.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
-interface PagedListProps<Item> extends Pick<
-  FlashListProps<Item>,
-  'getItemType' | 'extraData' | 'contentContainerStyle'
-> {
+interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'contentContainerStyle'> {
   list: PagedItems<Item>;
   renderItem: (item: Item, index: number) => ReactElement;
   empty: ReactNode;
@@ -49,7 +46,7 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactElement {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
 
   function renderEnd(): ReactNode {
     if (list.items.length === 0) {
@@ -77,7 +74,7 @@ export function PagedList<Item extends { id: string }>({
       renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
       ListHeaderComponent={header ? <View style={styles.row}>{header}</View> : null}
       ListFooterComponent={
-        <View style={[styles.row, styles.end, { marginBottom: insets.bottom }]}>{renderEnd()}</View>
+        <View style={[styles.row, styles.end, { marginBottom: bottomInset }]}>{renderEnd()}</View>
       }
       ListFooterComponentStyle={styles.fill}
       contentContainerStyle={[styles.fill, contentContainerStyle]}

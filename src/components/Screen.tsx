@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../hooks/useBottomInset';
 import { useStyles } from '../hooks/useStyles';
 import { defineStyles } from '../utils/theme';
 
@@ -26,7 +26,7 @@ export function ScreenBody({
   ...scrollProps
 }: ScrollViewProps): ReactElement {
   const styles = useStyles(createScreenStyles);
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -34,7 +34,7 @@ export function ScreenBody({
       {...scrollProps}
     >
       {children}
-      <View style={{ height: insets.bottom }} />
+      <View style={{ height: bottomInset }} />
     </ScrollView>
   );
 }

@@ -10,7 +10,8 @@ const VALUE_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 /** Carries a time of day. No time zone changes its offset on this date. */
 const REFERENCE_DATE = '2024-01-15';
 
-const styles = StyleSheet.create({ wheels: { alignSelf: 'center' } });
+// The wheels set their own width, about 330 points, and a dialog on a small iPhone has 287.
+const styles = StyleSheet.create({ wheels: { alignSelf: 'center', transform: [{ scale: 0.87 }] } });
 
 /** The system pickers work in the phone's time zone, so values are parsed as local time. */
 function getPickerDates(props: DateTimeInputProps): { value: Date; minimumDate?: Date } {
