@@ -26,7 +26,6 @@ interface SettingsRowProps extends RowLabelProps {
 interface SwitchRowProps extends RowLabelProps {
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 const createStyles = defineStyles(({ colors, spacing, radii, sizes }) => ({
@@ -44,7 +43,6 @@ const createStyles = defineStyles(({ colors, spacing, radii, sizes }) => ({
     backgroundColor: colors.outline,
   },
   checkedTrack: { backgroundColor: colors.good },
-  disabled: { opacity: 0.45 },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
@@ -82,12 +80,7 @@ export function SettingsRow({ onPress, ...labelProps }: SettingsRowProps): React
   );
 }
 
-export function SwitchRow({
-  value,
-  onChange,
-  disabled,
-  ...labelProps
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onChange, ...labelProps }: SwitchRowProps): ReactElement {
   const styles = useStyles(createStyles);
   return (
     <Touchable
@@ -95,12 +88,11 @@ export function SwitchRow({
       aria-label={labelProps.label}
       accessibilityHint={labelProps.hint}
       aria-checked={value}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.row}
     >
       <RowLabel {...labelProps} />
-      <View style={[styles.track, value && styles.checkedTrack, disabled && styles.disabled]}>
+      <View style={[styles.track, value && styles.checkedTrack]}>
         <Animated.View
           style={[
             styles.thumb,

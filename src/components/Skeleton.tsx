@@ -17,7 +17,6 @@ interface SkeletonListProps {
   count?: number;
   /** The side of a square picture at the start of each card. */
   photoSize?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 const createStyles = defineStyles(({ spacing }) => ({
@@ -65,10 +64,10 @@ export function SkeletonGroup({
   );
 }
 
-export function SkeletonList({ count = 4, photoSize, style }: SkeletonListProps): ReactElement {
+export function SkeletonList({ count = 4, photoSize }: SkeletonListProps): ReactElement {
   const styles = useStyles(createStyles);
   return (
-    <SkeletonGroup style={style}>
+    <SkeletonGroup>
       {Array.from({ length: count }, (_, index) => (
         <Card key={index} style={styles.card}>
           {photoSize !== undefined && <Skeleton width={photoSize} height={photoSize} />}

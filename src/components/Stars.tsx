@@ -6,11 +6,6 @@ import { defineStyles } from '../utils/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-interface StarsProps {
-  value: number;
-  size?: number;
-}
-
 interface StarInputProps {
   /** 0 while nothing is chosen. */
   value: number;
@@ -33,12 +28,12 @@ function getStarIcon(star: number, value: number): IconName {
   return nearestHalf === star - 0.5 ? 'star-half' : 'star-outline';
 }
 
-export function Stars({ value, size = 14 }: StarsProps): ReactElement {
+export function Stars({ value }: { value: number }): ReactElement {
   const styles = useStyles(createStyles);
   return (
     <View accessible role="img" aria-label={`${value} out of 5 stars`} style={styles.row}>
       {STAR_VALUES.map((star) => (
-        <Icon key={star} name={getStarIcon(star, value)} size={size} tone="star" />
+        <Icon key={star} name={getStarIcon(star, value)} size={14} tone="star" />
       ))}
     </View>
   );

@@ -7,34 +7,24 @@ import { PickerButton } from './PickerButton';
 
 interface TimeFieldProps {
   label: string;
-  /** Tells apart fields that share a visible label, as in "Monday opens". */
-  'aria-label'?: string;
   /** `HH:mm`. */
   value: string;
   onChange: (time: string) => void;
-  error?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function TimeField({
-  label,
-  'aria-label': ariaLabel = label,
-  value,
-  onChange,
-  error,
-  style,
-}: TimeFieldProps): ReactElement {
+export function TimeField({ label, value, onChange, style }: TimeFieldProps): ReactElement {
   const { DateTimeInput } = useServices();
   return (
-    <Field label={label} error={error} style={style}>
+    <Field label={label} style={style}>
       <DateTimeInput
         mode="time"
-        label={ariaLabel}
+        label={label}
         value={value}
         onChange={onChange}
         renderField={(openPicker) => (
           <PickerButton
-            label={ariaLabel}
+            label={label}
             value={formatClockTime(value)}
             icon="time-outline"
             onPress={openPicker}

@@ -6,8 +6,6 @@ import { showErrorToast } from '../utils/toast';
 export interface LoadOptions {
   /** While false, nothing is requested. */
   enabled?: boolean;
-  /** Keeps the previous key's data on screen while a new key loads, as when a search changes. */
-  keepPrevious?: boolean;
 }
 
 export interface LoadState {

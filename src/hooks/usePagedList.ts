@@ -7,6 +7,11 @@ interface CursorPage<Item, Cursor> {
   nextCursor: Cursor | null;
 }
 
+interface ListOptions extends LoadOptions {
+  /** Keeps the previous key's items on screen while a new key loads, as when a search changes. */
+  keepPrevious?: boolean;
+}
+
 export interface PagedItems<Item> extends LoadState {
   items: Item[];
   hasMore: boolean;
@@ -25,7 +30,7 @@ function getUniqueItems<Item extends { id: string }>(pages: { items: Item[] }[])
 export function usePagedList<ListPage extends CursorPage<{ id: string }, Cursor>, Cursor = string>(
   queryKey: QueryKey,
   loadPage: (cursor: Cursor | undefined) => Promise<ListPage>,
-  { enabled, keepPrevious }: LoadOptions = {},
+  { enabled, keepPrevious }: ListOptions = {},
 ): PagedItems<ListPage['items'][number]> & Record<'firstPage' | 'lastPage', ListPage | undefined> {
   const query = useInfiniteQuery({
     queryKey,

@@ -48,8 +48,8 @@ export function usePhotoUploads(
 
   useEffect(
     () =>
-      network.onOfflineChange(() => {
-        if (!network.isOffline()) setFailureMessages({});
+      network.onOfflineChange((isOffline) => {
+        if (!isOffline) setFailureMessages({});
       }),
     [network],
   );

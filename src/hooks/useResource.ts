@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useQuery, type QueryKey } from '@tanstack/react-query';
 import { useLoadState, type LoadOptions, type LoadState } from './useLoadState';
 
 export interface Resource<Data> extends LoadState {
@@ -9,13 +9,12 @@ export interface Resource<Data> extends LoadState {
 export function useResource<Data>(
   queryKey: QueryKey,
   load: () => Promise<Data>,
-  { enabled, keepPrevious }: LoadOptions = {},
+  { enabled }: LoadOptions = {},
 ): Resource<Data> {
   const query = useQuery({
     queryKey,
     queryFn: () => load(),
     enabled,
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
   return { ...useLoadState(queryKey, query), data: query.data };
 }

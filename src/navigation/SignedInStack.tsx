@@ -52,11 +52,7 @@ export function SignedInStack({ role }: { role: Role }): ReactElement {
           <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
         </>
       )}
-      {role === 'verifier' && (
-        <>
-          <Stack.Screen name="VerifierShop" component={VerifierShopScreen} />
-        </>
-      )}
+      {role === 'verifier' && <Stack.Screen name="VerifierShop" component={VerifierShopScreen} />}
     </Stack.Navigator>
   );
 }
