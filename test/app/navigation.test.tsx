@@ -83,3 +83,14 @@ test('signing out asks first while a message is unsent', async () => {
   await pressText('Sign out');
   expect(screen.getByText('Sign out with unsent messages?')).toBeOnTheScreen();
 });
+
+test('a stale list reloads when its screen regains the focus', async () => {
+  const { server, customer } = await createWorld();
+  await renderApp(server, { account: customer, path: 'measurements' });
+  await screen.findByText('Ammi');
+  await pressText('Account');
+  await customer.api.measurements.createProfile({ label: 'Khala', unit: 'in' });
+  await act(() => jest.advanceTimersByTimeAsync(20_000));
+  await pressText('Measurements');
+  expect(await screen.findByText('Khala')).toBeOnTheScreen();
+});

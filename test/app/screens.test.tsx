@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { signUp } from '../support/apiFactories';
+import { findStretchedViews } from './support/findStretchedViews';
 import { flushUpdates, renderApp } from './support/renderApp';
 import { requestCode } from './support/signIn';
 import { createWorld } from './support/world';
@@ -97,6 +98,7 @@ test.each(SCREENS)('$name shows its content', async ({ as, link, open, text, val
   ).toBeOnTheScreen();
   await flushUpdates();
   expect(world.server.missingRoutes).toEqual([]);
+  expect(findStretchedViews(screen.toJSON())).toEqual([]);
 });
 
 test('every screen has a row in the table', () => {
