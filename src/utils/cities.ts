@@ -30,16 +30,24 @@ function normalizeCityName(name: string): string {
     .replace(/آ/g, 'ا');
 }
 
+const NORMALIZED_CITIES = CITIES.map((city) => ({
+  city,
+  names: [city.name, city.nameUr ?? city.name].map(normalizeCityName),
+}));
+const CITY_NAMES = new Set(NORMALIZED_CITIES.flatMap(({ names }) => names));
+
 /** Matches the English or Urdu name. Names that start with `text` come first. */
 export function searchCities(text: string): City[] {
   const query = normalizeCityName(text);
-  const getNames = ({ name, nameUr = name }: City): string[] =>
-    [name, nameUr].map(normalizeCityName);
-  const matches = CITIES.filter((city) => getNames(city).some((name) => name.includes(query)));
-  const prefixMatches = matches.filter((city) =>
-    getNames(city).some((name) => name.startsWith(query)),
+  const matches = NORMALIZED_CITIES.filter(({ names }) =>
+    names.some((name) => name.includes(query)),
   );
-  return [...new Set([...prefixMatches, ...matches])];
+  const prefixMatches = matches.filter(({ names }) => names.some((name) => name.startsWith(query)));
+  return [...new Set([...prefixMatches, ...matches])].map(({ city }) => city);
+}
+
+export function isCityName(text: string): boolean {
+  return CITY_NAMES.has(normalizeCityName(text));
 }
 
 export function findCityByName(name: string | null): City | undefined {

@@ -6,7 +6,7 @@ import {
   createShopAt,
   expectShopNames,
   getShopCard,
-  holdSearches,
+  holdRequests,
   readShopNames,
 } from './support/discover';
 import { expect, test } from './support/fixtures';
@@ -93,7 +93,7 @@ test('a slow earlier response never replaces a newer one', async ({ server, open
   await createShopAt(server, 'Neel Tailors', 1);
   await createShopAt(server, 'Gulabi Boutique', 2, { areaLabel: 'انارکلی بازار' });
   const page = await openApp({ account: await createCustomer(server), position: LAHORE });
-  const releaseSearches = await holdSearches(page, (url) => url.searchParams.get('q') === 'neel');
+  const releaseSearches = await holdRequests(page, (url) => url.searchParams.get('q') === 'neel');
 
   const [slowRequest] = await Promise.all([
     page.waitForRequest(/q=neel/),
@@ -113,13 +113,14 @@ test('scrolling reaches every shop in the radius, in order', async ({ server, op
   const page = await openApp({ account: await createCustomer(server), position: LAHORE });
   await expect(getShopCard(page, 'Shop 1')).toBeVisible();
 
-  const seenNames = new Set(await readShopNames(page));
-  while (!seenNames.has('Shop 90')) {
-    const lastName = [...seenNames].at(-1);
-    await getShopCard(page, lastName).evaluate((element) => element.scrollIntoView());
-    await expect.poll(async () => (await readShopNames(page)).at(-1)).not.toBe(lastName);
-    for (const name of await readShopNames(page)) seenNames.add(name);
-  }
+  const seenNames = new Set<string>();
+  await expect(async () => {
+    const names = await readShopNames(page);
+    for (const name of names) seenNames.add(name);
+    // The list may recycle the card at any moment, and evaluateAll does not wait for it.
+    await getShopCard(page, names.at(-1)).evaluateAll(([card]) => card?.scrollIntoView());
+    expect(seenNames).toContain('Shop 90');
+  }).toPass({ intervals: [50] });
 
   expect([...seenNames]).toEqual(allNames.slice(0, 90));
   await expect(page.getByText('90 shops within 10 km')).toBeAttached();
@@ -139,7 +140,7 @@ test('a device filter pauses, says how far it looked, and can look further', asy
   await expectShopNames(page, ['Shop 700']);
 });
 
-test('opening hours follow the shop’s clock on a phone set to London', async ({
+test('opening hours and Open now follow the shop’s clock on a phone set to London', async ({
   server,
   openApp,
 }) => {
@@ -156,4 +157,10 @@ test('opening hours follow the shop’s clock on a phone set to London', async (
   await expect(getShopCard(page, 'Neel Tailors')).toContainText('Open until 8 pm');
   await page.clock.fastForward('02:00:00');
   await expect(getShopCard(page, 'Neel Tailors')).toContainText('Closed, opens tomorrow 10 am');
+
+  await page.getByRole('checkbox', { name: 'Open now' }).click();
+  await expect(page.getByText('No shops match')).toBeVisible();
+  await page.clock.setSystemTime('2027-03-05T05:00:00Z');
+  await page.clock.runFor('00:05');
+  await expect(getShopCard(page, 'Neel Tailors')).toContainText('Open until 8 pm');
 });

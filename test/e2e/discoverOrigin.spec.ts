@@ -1,6 +1,6 @@
 import { createCustomer, LAHORE, moveNorth } from '../support/factories';
 import { getBody } from '../support/httpClient';
-import { createShopAt, expectShopNames, getShopCard, holdSearches } from './support/discover';
+import { createShopAt, expectShopNames, getShopCard, holdRequests } from './support/discover';
 import { expect, test } from './support/fixtures';
 
 const LONDON = { lat: 51.5074, lng: -0.1278 };
@@ -22,6 +22,17 @@ test('Acceptance 3: Location denied', async ({ server, openApp }) => {
   await expect(getShopCard(page, 'Neel Tailors')).toContainText('2.0 km');
   await expect(page.getByRole('button', { name: 'Tailors near Lahore' })).toBeVisible();
   await expect.poll(() => getBody(customer.get('/users/me'))).toMatchObject({ city: 'Lahore' });
+});
+
+test('a city chosen offline is saved when the connection returns', async ({ server, openApp }) => {
+  const customer = await createCustomer(server);
+  const page = await openApp({ account: customer, preparePage: ({ goOffline }) => goOffline() });
+
+  await page.getByRole('button', { name: 'Zhob, Balochistan' }).click();
+  await expect(page.getByRole('button', { name: 'Retry' }).last()).toBeVisible();
+  page.goOnline();
+
+  await expect.poll(() => getBody(customer.get('/users/me'))).toMatchObject({ city: 'Zhob' });
 });
 
 test('a customer far from Pakistan reaches Lahore in one tap', async ({ server, openApp }) => {
@@ -68,7 +79,7 @@ test('the cached list shows on start until fresh shops arrive', async ({ server,
   await expectShopNames(page, ['Neel Tailors', 'Gulabi Boutique']);
   await createShopAt(server, 'Zardozi House', 1);
 
-  const releaseSearches = await holdSearches(page);
+  const releaseSearches = await holdRequests(page);
   await page.reload();
   await expectShopNames(page, ['Neel Tailors', 'Gulabi Boutique']);
   await expect(page.getByRole('progressbar', { name: 'Updating' })).toBeVisible();

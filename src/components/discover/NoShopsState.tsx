@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getDistanceKm, SEARCH_RADII_KM } from '../../../domain/geo';
-import { useFilterStore } from '../../context/DiscoverContext';
-import { useCityChoice } from '../../hooks/useCityChoice';
+import { useFilterStore, useOriginStore } from '../../context/DiscoverContext';
 import { useStyles } from '../../hooks/useStyles';
 import type { SearchCriteria } from '../../services/search/searchCriteria';
 import { countActiveFilters } from '../../store/filterStore';
@@ -34,7 +33,7 @@ export function NoShopsState({
   const hasFilters = useFilterStore((state) => countActiveFilters(state.filters) > 0);
   const updateFilters = useFilterStore((state) => state.updateFilters);
   const clearFilters = useFilterStore((state) => state.clearFilters);
-  const chooseCity = useCityChoice();
+  const chooseCity = useOriginStore((state) => state.chooseCity);
 
   const widerRadiusKm = SEARCH_RADII_KM.find((candidate) => candidate > radiusKm);
   const widenAction = widerRadiusKm && {

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useOrigin, useOriginStore } from '../../context/DiscoverContext';
-import { useCityChoice } from '../../hooks/useCityChoice';
 import type { City } from '../../utils/cities';
 import { Button } from '../Button';
 import { CityList } from '../map/CityList';
@@ -12,7 +11,7 @@ export function OriginPicker({ onChosen }: { onChosen?: () => void }): ReactElem
   const origin = useOrigin();
   const isLocating = useOriginStore((state) => state.isLocating);
   const locationFailure = useOriginStore((state) => state.locationFailure);
-  const chooseCity = useCityChoice();
+  const chooseCity = useOriginStore((state) => state.chooseCity);
   const chooseDeviceLocation = useOriginStore((state) => state.chooseDeviceLocation);
   const [searchText, setSearchText] = useState('');
 

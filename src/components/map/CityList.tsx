@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
 import { CITIES, searchCities, type City } from '../../utils/cities';
@@ -9,7 +9,7 @@ import { SectionLabel } from '../SectionLabel';
 import { Touchable } from '../Touchable';
 
 const BIG_CITIES = CITIES.filter(({ major }) => major);
-const MAX_MATCH_COUNT = 30;
+const OTHER_CITIES = CITIES.filter(({ major }) => !major);
 
 interface CityListProps {
   searchText: string;
@@ -27,17 +27,50 @@ const createStyles = defineStyles(({ colors, spacing }) => ({
     borderBottomColor: colors.hairline,
   },
   names: { flex: 1 },
-  note: { paddingTop: spacing.md },
 }));
 
-/** The big cities, or those that match `searchText`. The parent scrolls it. */
+/** Every city with the big ones first, or those that match `searchText`. The parent scrolls it. */
 export function CityList({ searchText, selectedName, onChoose }: CityListProps): ReactElement {
   const styles = useStyles(createStyles);
-  const isSearching = searchText.trim() !== '';
-  const matches = isSearching ? searchCities(searchText) : CITIES;
-  const shownCities = isSearching ? matches.slice(0, MAX_MATCH_COUNT) : BIG_CITIES;
-  const hiddenCount = matches.length - shownCities.length;
+  // Deferred, so that the picker opens without waiting for rows that are off screen.
+  const otherCities = useDeferredValue(OTHER_CITIES, []);
 
+  function renderCity(city: City): ReactElement {
+    return (
+      <Touchable
+        key={city.name}
+        aria-label={`${city.name}, ${city.province}`}
+        onPress={() => onChoose(city)}
+        style={styles.row}
+      >
+        <View style={styles.names}>
+          <AppText weight="semibold">{city.name}</AppText>
+          <AppText variant="caption" tone="inkFaint">
+            {city.province}
+          </AppText>
+        </View>
+        {city.nameUr ? <AppText tone="inkSoft">{city.nameUr}</AppText> : null}
+        {city.name === selectedName && <Icon name="checkmark-circle" tone="brand" />}
+      </Touchable>
+    );
+  }
+
+  if (searchText.trim() === '') {
+    return (
+      <>
+        <View>
+          <SectionLabel>Big cities</SectionLabel>
+          {BIG_CITIES.map(renderCity)}
+        </View>
+        <View>
+          <SectionLabel>Other cities</SectionLabel>
+          {otherCities.map(renderCity)}
+        </View>
+      </>
+    );
+  }
+
+  const matches = searchCities(searchText);
   if (matches.length === 0) {
     return (
       <AppText variant="small" tone="inkSoft">
@@ -45,31 +78,5 @@ export function CityList({ searchText, selectedName, onChoose }: CityListProps):
       </AppText>
     );
   }
-  return (
-    <View>
-      {!isSearching && <SectionLabel>Big cities</SectionLabel>}
-      {shownCities.map((city) => (
-        <Touchable
-          key={city.name}
-          aria-label={`${city.name}, ${city.province}`}
-          onPress={() => onChoose(city)}
-          style={styles.row}
-        >
-          <View style={styles.names}>
-            <AppText weight="semibold">{city.name}</AppText>
-            <AppText variant="caption" tone="inkFaint">
-              {city.province}
-            </AppText>
-          </View>
-          {city.nameUr ? <AppText tone="inkSoft">{city.nameUr}</AppText> : null}
-          {city.name === selectedName && <Icon name="checkmark-circle" tone="brand" />}
-        </Touchable>
-      ))}
-      {hiddenCount > 0 && (
-        <AppText variant="caption" tone="inkFaint" style={styles.note}>
-          {`Type a name to find ${hiddenCount} more.`}
-        </AppText>
-      )}
-    </View>
-  );
+  return <View>{matches.map(renderCity)}</View>;
 }

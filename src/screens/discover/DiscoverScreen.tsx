@@ -3,10 +3,12 @@ import { OriginPrompt } from '../../components/discover/OriginPrompt';
 import { ShopSearch } from '../../components/discover/ShopSearch';
 import { Screen } from '../../components/Screen';
 import { useFilterStore, useOrigin, useOriginStore } from '../../context/DiscoverContext';
+import { useCitySync } from '../../hooks/useCitySync';
 import { useOriginTracking } from '../../hooks/useOriginTracking';
 
 export function DiscoverScreen(): ReactElement {
   useOriginTracking();
+  useCitySync();
   const origin = useOrigin();
   const isOriginRestored = useOriginStore((state) => state.isRestored);
   const areFiltersRestored = useFilterStore((state) => state.isRestored);

@@ -38,13 +38,13 @@ export async function expectShopNames(page: Page, expectedNames: string[]) {
   await expect.poll(() => readShopNames(page)).toEqual(expectedNames);
 }
 
-/** Holds the page's shop searches that `isHeld` selects, until the returned function is called. */
-export async function holdSearches(
+/** Holds the requests that `isHeld` selects (shop searches by default) until the returned function is called. */
+export async function holdRequests(
   page: Page,
   isHeld = (url: URL) => url.searchParams.has('cells'),
 ) {
-  let releaseSearches;
-  const released = new Promise((resolve) => (releaseSearches = resolve));
+  let releaseRequests;
+  const released = new Promise((resolve) => (releaseRequests = resolve));
   await page.route(isHeld, (route) => released.then(() => route.continue()));
-  return releaseSearches;
+  return releaseRequests;
 }
