@@ -1,6 +1,13 @@
 import { normalizeSearchText } from '../../domain/searchText';
 import type { ShopCard } from '../../domain/shops';
 import type { NamedPosition } from '../services/map/mapView';
+import { isCityName } from './cities';
+
+/** "Liberty Market", from an `areaLabel` such as "Shop 3, Liberty Market, Lahore". */
+function getAreaName(areaLabel: string): string {
+  const parts = areaLabel.split(/[,،]/).map((part) => part.trim());
+  return parts.filter((part) => part !== '' && !isCityName(part)).at(-1) ?? areaLabel;
+}
 
 function getMedian(values: number[]): number {
   return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)] ?? 0;
@@ -12,8 +19,7 @@ export function getShopAreas(
 ): NamedPosition[] {
   const areas = new Map<string, { name: string; members: typeof shops }>();
   for (const shop of shops) {
-    // "Liberty Market, Lahore" is drawn as "Liberty Market".
-    const name = shop.areaLabel.replace(/\s*[,،][^,،]*$/, '');
+    const name = getAreaName(shop.areaLabel);
     const key = normalizeSearchText(name);
     const area = areas.get(key) ?? { name, members: [] };
     area.members.push(shop);

@@ -30,6 +30,8 @@ const createStyles = defineStyles(({ colors, radii, shadows, sizes, spacing }) =
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.hairline,
     backgroundColor: colors.surface,
   },
 }));

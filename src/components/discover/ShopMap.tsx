@@ -11,7 +11,7 @@ import type { MapShops } from '../../services/search/nearestSearch';
 import type { NearbyShop } from '../../services/search/searchCriteria';
 import { formatCount } from '../../utils/formatNumber';
 import { getShopAreas } from '../../utils/shopAreas';
-import { createClusterFinder, type ShopCluster } from '../../utils/shopClusters';
+import { findClusters, type ShopCluster } from '../../utils/shopClusters';
 import { IconButton } from '../IconButton';
 import { ZoomButtons } from '../map/ZoomButtons';
 import { MapStatus } from './MapStatus';
@@ -41,7 +41,7 @@ export function ShopMap({
   const chooseMapPosition = useOriginStore((state) => state.chooseMapPosition);
   const loadedRadiusKm = hasMore ? (shops.at(-1)?.distanceKm ?? ring.radiusKm) : ring.radiusKm;
   const { camera, moveCamera, resetCamera } = useRingCamera(ring, loadedRadiusKm, size);
-  const findClusters = useMemo(() => createClusterFinder(shops), [shops]);
+  const clusters = useMemo(() => findClusters(shops, { camera, size }), [shops, camera, size]);
   const areas = useMemo(() => getShopAreas(shops), [shops]);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
 
@@ -86,7 +86,7 @@ export function ShopMap({
         camera={camera}
         ring={ring}
         areas={areas}
-        markers={[originMarker, ...findClusters({ camera, size }).map(createMarker)]}
+        markers={[originMarker, ...clusters.map(createMarker)]}
         onCameraChange={moveCamera}
         onPress={clearSelection}
       />

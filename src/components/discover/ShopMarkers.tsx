@@ -24,12 +24,14 @@ const createStyles = defineStyles(({ colors, radii, sizes }) => ({
     borderWidth: 2,
   },
   single: { width: 30, height: 30, borderColor: colors.brand, backgroundColor: colors.surface },
-  cluster: { width: 38, height: 38, borderColor: colors.surface, backgroundColor: colors.brand },
+  cluster: { width: 36, height: 36, borderColor: colors.surface, backgroundColor: colors.brand },
   selected: { width: 42, height: 42, borderColor: colors.surface, backgroundColor: colors.clay },
+  // Wider than a cluster, which often covers the dot.
   originHalo: {
-    width: 24,
-    height: 24,
-    borderColor: colors.clayWash,
+    width: 50,
+    height: 50,
+    borderWidth: 1,
+    borderColor: colors.clay,
     backgroundColor: colors.clayWash,
   },
   originDot: { width: 16, height: 16, borderColor: colors.surface, backgroundColor: colors.clay },

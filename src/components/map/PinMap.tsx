@@ -11,11 +11,6 @@ import { PinMarker } from './PinMarker';
 const ZOOM = 13.9;
 const WALKING_RADIUS_KM = 0.5;
 
-interface PinMapProps {
-  position: Position;
-  areaLabel?: string;
-}
-
 const createStyles = defineStyles(({ colors, radii, spacing }) => ({
   frame: { height: 208, borderRadius: radii.sm, pointerEvents: 'none' },
   caption: {
@@ -27,7 +22,7 @@ const createStyles = defineStyles(({ colors, radii, spacing }) => ({
 }));
 
 /** A still map of one position. Touches pass through it, so the page scrolls. */
-export function PinMap({ position: { lat, lng }, areaLabel }: PinMapProps): ReactElement {
+export function PinMap({ position: { lat, lng } }: { position: Position }): ReactElement {
   const styles = useStyles(createStyles);
   const { MapView } = useServices();
   const camera = useMemo(() => ({ center: { lat, lng }, zoom: ZOOM }), [lat, lng]);
@@ -41,7 +36,6 @@ export function PinMap({ position: { lat, lng }, areaLabel }: PinMapProps): Reac
             camera={camera}
             ring={{ center: camera.center, radiusKm: WALKING_RADIUS_KM }}
             markers={[{ key: 'pin', position: camera.center, view: <PinMarker /> }]}
-            areas={areaLabel ? [{ name: areaLabel, lat, lng }] : []}
           />
           <Badge label={description} style={styles.caption} />
         </>

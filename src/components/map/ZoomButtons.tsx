@@ -16,6 +16,8 @@ const createStyles = defineStyles(({ colors, radii, shadows, spacing }) => ({
     top: spacing.md,
     right: spacing.md,
     borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.hairline,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },

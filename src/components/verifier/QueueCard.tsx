@@ -33,7 +33,7 @@ export function QueueCard({ shop, onPress }: QueueCardProps): ReactElement {
     <Card onPress={onPress} style={styles.card}>
       <Photo path={shop.photoUrl} patternSeed={shop.id} thumbnail isPrivate style={styles.photo} />
       <View style={styles.details}>
-        <AppText variant="section" align="left" numberOfLines={1}>
+        <AppText variant="section" align="left" numberOfLines={2}>
           {shop.name}
         </AppText>
         <AppText variant="caption" tone="inkFaint" numberOfLines={1}>

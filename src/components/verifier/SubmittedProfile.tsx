@@ -26,7 +26,7 @@ export function SubmittedProfile({ shop }: { shop: ManagedShop }): ReactElement 
       </Card>
       <Card>
         <CardHeader icon="location-outline" title="Where to find it" />
-        <PinMap position={profile} areaLabel={profile.areaLabel} />
+        <PinMap position={profile} />
         {renderFields(['areaLabel', 'pin', 'displayPhone'])}
       </Card>
       <HoursCard shop={shop} />

@@ -23,23 +23,18 @@ const createStyles = defineStyles(({ colors, fonts, isDark, radii, spacing, typo
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  // Letter spacing would break the joins of Urdu names.
-  areaName: {
-    ...typography.label,
-    fontSize: typography.tab.fontSize,
-    lineHeight: typography.body.lineHeight,
-    letterSpacing: 0,
-    color: colors.inkFaint,
-  },
-  ringDistance: {
+  // The background keeps the rings from striking through the text.
+  label: {
     ...typography.tab,
     fontFamily: fonts.semibold,
+    lineHeight: typography.caption.lineHeight,
     overflow: 'hidden',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.sm,
-    color: colors.clay,
+    color: colors.inkFaint,
     backgroundColor: colors.surface,
   },
+  ringLabel: { color: colors.clay },
   pressed: { opacity: 0.35, borderRadius: radii.pill, backgroundColor: colors.surface },
 }));
 
@@ -73,7 +68,7 @@ export function PlainMap(props: MapViewProps): ReactElement {
                 <Text
                   numberOfLines={1}
                   allowFontScaling={false}
-                  style={ringLabels.includes(label) ? styles.ringDistance : styles.areaName}
+                  style={[styles.label, ringLabels.includes(label) && styles.ringLabel]}
                 >
                   {label.text}
                 </Text>

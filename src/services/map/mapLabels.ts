@@ -2,8 +2,8 @@ import type { Position } from '../../../domain/geo';
 import { toScreenPoint, type Point, type Size, type Viewport } from './mapGeometry';
 import type { NamedPosition } from './mapView';
 
-// Text is not measured. These estimates are generous for 11-point capitals.
-const CHARACTER_WIDTH = 8;
+// Text is not measured. These estimates are generous for 11-point text.
+const CHARACTER_WIDTH = 7;
 const LABEL_PADDING = 12;
 const LABEL_HEIGHT = 26;
 const MAX_LABEL_WIDTH = 160;

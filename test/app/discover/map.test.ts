@@ -13,7 +13,7 @@ import {
 import { getMarkerBox, layOutLabels } from '../../../src/services/map/mapLabels';
 import { getScreenRings } from '../../../src/services/map/mapRings';
 import { getShopAreas } from '../../../src/utils/shopAreas';
-import { createClusterFinder } from '../../../src/utils/shopClusters';
+import { findClusters } from '../../../src/utils/shopClusters';
 
 const size = { width: 360, height: 480 };
 const CENTER = { lat: 31.5, lng: 74.3 };
@@ -95,23 +95,30 @@ test('a fitted camera draws the radius ring just inside the view', () => {
 test('every shop in view is in exactly one cluster', () => {
   fc.assert(
     fc.property(cityShops, (shops) => {
-      const clustered = createClusterFinder(shops)(CITY_VIEWPORT).flatMap(
-        (cluster) => cluster.shops,
-      );
+      const clustered = findClusters(shops, CITY_VIEWPORT).flatMap((cluster) => cluster.shops);
       expect(clustered).toHaveLength(shops.length);
       expect(new Set(clustered).size).toBe(shops.length);
     }),
   );
 });
 
+test('shops one touch target apart have their own markers at any zoom', () => {
+  fc.assert(
+    fc.property(cameras, (camera) => {
+      const shops = [camera.center, getPositionAt(camera, { x: 44, y: 0 })];
+      expect(findClusters(shops, { camera, size })).toHaveLength(2);
+    }),
+  );
+});
+
 test('the expanded camera of a cluster separates its shops', () => {
-  const findClusters = createClusterFinder([CENTER, { ...CENTER, lat: 31.501 }]);
-  const [{ expandedCamera }] = findClusters(CITY_VIEWPORT);
-  expect(findClusters({ camera: expandedCamera, size })).toHaveLength(2);
+  const shops = [CENTER, { ...CENTER, lat: 31.501 }];
+  const [{ expandedCamera }] = findClusters(shops, CITY_VIEWPORT);
+  expect(findClusters(shops, { camera: expandedCamera, size })).toHaveLength(2);
 });
 
 test('shops at one position form a cluster that cannot expand', () => {
-  const clusters = createClusterFinder([CENTER, CENTER])(CITY_VIEWPORT);
+  const clusters = findClusters([CENTER, CENTER], CITY_VIEWPORT);
   expect(clusters).toMatchObject([{ shops: [CENTER, CENTER], expandedCamera: null }]);
 });
 
@@ -126,6 +133,15 @@ test('spellings of one area share a name, which a misplaced pin does not move', 
     { name: 'Liberty Market', ...CENTER },
     { name: 'Ichhra', lat: 31.53, lng: 74.32 },
   ]);
+});
+
+test.each([
+  ['Shop 3, Liberty Market', 'Liberty Market'],
+  ['Shop 14, Basement, Ichhra, lahore,', 'Ichhra'],
+  ['انارکلی بازار، لاہور', 'انارکلی بازار'],
+  ['Lahore', 'Lahore'],
+])('the area "%s" is drawn as "%s"', (areaLabel, expected) => {
+  expect(getShopAreas([{ areaLabel, ...CENTER }])).toMatchObject([{ name: expected }]);
 });
 
 test('names move below and above a marker, and a name with no room is skipped', () => {
