@@ -1,6 +1,7 @@
 import { createWeeklyHours } from '../../domain/hours';
 import { createAccount, createShopOwner, decideOnShop, LAHORE } from '../support/factories';
 import { getBody } from '../support/httpClient';
+import { holdRequests } from './support/discover';
 import { expect, test } from './support/fixtures';
 
 test('a new owner submits every field of the profile', async ({ server, openApp }) => {
@@ -24,6 +25,7 @@ test('a new owner submits every field of the profile', async ({ server, openApp 
   await page.getByRole('button', { name: 'Submit for verification' }).click();
 
   await expect(page.getByText('Saved and sent for verification')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Undo edits' })).toHaveCount(0);
   const shift = { open: '11:00', close: '02:00' };
   expect(await getBody(owner.get('/shops/mine'))).toMatchObject({
     name: 'Gulabi Boutique',
@@ -85,6 +87,20 @@ test('a rejection that arrives during an edit keeps the typed text', async ({
   await expect(page.getByRole('status').filter({ hasText: 'Not approved' })).toContainText(
     'Add a photo of the shop front.',
   );
+  await expect(page.getByLabel('Description')).toHaveValue('Sherwanis since 1985.');
+});
+
+test('text typed during a slow save is kept', async ({ server, openApp }) => {
+  const page = await openApp({ account: await createShopOwner(server), path: '/my-shop' });
+  await page.getByLabel('Shop name').fill('Neel and Sons');
+  const releaseSave = await holdRequests(page, ({ pathname }) => pathname === '/shops/mine');
+
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await page.getByLabel('Description').fill('Sherwanis since 1985.');
+  releaseSave();
+
+  await expect(page.getByText('Your changes await review')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Save changes' })).toBeEnabled();
   await expect(page.getByLabel('Description')).toHaveValue('Sherwanis since 1985.');
 });
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../domain/dates';
 import {
   createCustomer,
   createShopOwner,
@@ -6,6 +7,7 @@ import {
   moveNorth,
 } from '../support/factories';
 import { getBody } from '../support/httpClient';
+import { holdRequests } from './support/discover';
 import { expect, test } from './support/fixtures';
 
 test('Acceptance 2: Pending shop hidden', async ({ server, openApp }) => {
@@ -23,11 +25,31 @@ test('Acceptance 2: Pending shop hidden', async ({ server, openApp }) => {
   await verifierPage.getByRole('button', { name: 'Kaj Button' }).click();
   await verifierPage.getByRole('button', { name: 'Approve' }).click();
   await expect(verifierPage.getByText('Nothing is waiting')).toBeVisible();
-  await customerPage.reload();
+  // A browser has no pull to refresh. Returning to the tab refreshes a stale list too.
+  await customerPage.clock.setSystemTime(Date.now() + MINUTE_MS);
+  await customerPage.getByRole('tab', { name: 'Orders' }).click();
+  await customerPage.getByRole('tab', { name: 'Discover' }).click();
 
   const card = customerPage.getByRole('button', { name: 'Kaj Button' });
   await expect(card).toContainText('0.5 km');
   await expect(card).toContainText('Verified');
+});
+
+test('a slow approval leaves the next shop open', async ({ server, openApp }) => {
+  const { shop } = await createShopOwner(server, { verification: 'pending' });
+  await createShopOwner(server, { name: 'Kaj Button', verification: 'pending' });
+  const page = await openApp({ account: await createVerifier(server), path: `/queue/${shop.id}` });
+  const approveButton = page.getByRole('button', { name: 'Approve', exact: true });
+  await expect(approveButton).toBeVisible();
+  const releaseApproval = await holdRequests(page, ({ pathname }) => pathname.endsWith(shop.id));
+
+  await approveButton.click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Kaj Button' }).click();
+  releaseApproval();
+
+  await expect(page.getByText('Approved. The owner has been told.')).toBeVisible();
+  await expect(approveButton).toBeVisible();
 });
 
 test('a rejection requires a reason', async ({ server, openApp }) => {

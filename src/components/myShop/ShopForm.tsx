@@ -60,10 +60,16 @@ export function ShopForm({ shop }: { shop: ManagedShop | null }): ReactElement {
     void Promise.allSettled(localUris.map(photos.deletePhoto));
   }
 
+  function hasEditsSince(submitted: ShopProfile): boolean {
+    return JSON.stringify(shopFormSchema.safeParse(getValues()).data) !== JSON.stringify(submitted);
+  }
+
   const save = useAction(api.myShop.saveProfile, {
     invalidates: [['myShop'], ['shops']],
-    async onSuccess(saved) {
-      clearEdits(saved);
+    async onSuccess(saved, submitted) {
+      if (hasEditsSince(submitted))
+        reset(getShopFormValues(saved), { keepValues: true, keepDirty: true });
+      else clearEdits(saved);
       queryClient.setQueryData(MY_SHOP_KEY, saved);
       showToast(isAwaitingReview(saved) ? 'Saved and sent for verification' : 'Saved');
       await session.updateUser({ ...user, shopId: saved.id });

@@ -18,6 +18,11 @@ export function useReviewCards(): ReviewCards {
   const [reviewToReport, setReviewToReport] = useState<Review | null>(null);
   const [reviewToAnswer, setReviewToAnswer] = useState<Review | null>(null);
 
+  function closeReplySheet(): void {
+    // A slow save must not close the sheet of another review.
+    setReviewToAnswer((current) => (current === reviewToAnswer ? null : current));
+  }
+
   return {
     renderReview: (review) => (
       <ReviewCard review={review} onReport={() => setReviewToReport(review)}>
@@ -37,9 +42,7 @@ export function useReviewCards(): ReviewCards {
         {reviewToReport && (
           <ReportDialog reviewId={reviewToReport.id} onClose={() => setReviewToReport(null)} />
         )}
-        {reviewToAnswer && (
-          <ReplySheet review={reviewToAnswer} onClose={() => setReviewToAnswer(null)} />
-        )}
+        {reviewToAnswer && <ReplySheet review={reviewToAnswer} onClose={closeReplySheet} />}
       </>
     ),
   };

@@ -20,6 +20,12 @@ export function VerifierShopScreen({
   const { shopId } = route.params;
   const { api } = useServices();
   const resource = useResource(['verifier', 'shop', shopId], () => api.verifier.getShop(shopId));
+
+  function closeScreen(): void {
+    // After a slow response the verifier may already have opened another shop.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   return (
     <Screen>
       <DetailHeader title="Check shop" />
@@ -39,7 +45,7 @@ export function VerifierShopScreen({
               {shop.pendingChange && <ChangesCard approved={shop} edited={shop.pendingChange} />}
               <SubmittedProfile shop={shop} />
             </ScreenBody>
-            <DecisionBar shop={shop} onDecided={navigation.goBack} />
+            <DecisionBar shop={shop} onDecided={closeScreen} />
           </>
         )}
       </ResourceView>
