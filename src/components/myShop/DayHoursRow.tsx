@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DayHours, Weekday } from '../../../domain/hours';
 import { useStyles } from '../../hooks/useStyles';
-import { formatDayHours, formatTimeRange } from '../../utils/formatHours';
 import { WEEKDAY_LABELS } from '../../utils/labels';
 import { defineStyles } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { FieldError } from '../Field';
 import { Icon } from '../Icon';
 import { SwitchRow } from '../SettingsRow';
+import { DayHoursText } from '../shop/DayHoursText';
 import { StitchDivider } from '../StitchDivider';
 import { Touchable } from '../Touchable';
 import { DayHoursEditor } from './DayHoursEditor';
@@ -30,7 +30,6 @@ const createStyles = defineStyles(({ spacing, sizes }) => ({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  times: { flex: 1 },
   details: { gap: spacing.sm, paddingBottom: spacing.md },
 }));
 
@@ -51,16 +50,7 @@ export function DayHoursRow({
         <AppText weight="semibold" tone={isExpanded ? 'brand' : 'ink'}>
           {dayName}
         </AppText>
-        <View style={styles.times}>
-          <AppText variant="small" tone="inkSoft" align="right">
-            {formatDayHours(value)}
-          </AppText>
-          {value?.break && (
-            <AppText variant="footnote" tone="inkFaint" align="right">
-              Break {formatTimeRange(value.break.from, value.break.to)}
-            </AppText>
-          )}
-        </View>
+        <DayHoursText day={value} />
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} tone="inkFaint" />
       </Touchable>
       {(isExpanded || error) && (

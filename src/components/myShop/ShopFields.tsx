@@ -93,7 +93,7 @@ export function LocationFields({ control }: FieldsProps): ReactElement {
         control={control}
         name="areaLabel"
         label="Area"
-        placeholder="Liberty Market, Lahore"
+        placeholder="e.g. Liberty Market, Lahore"
         autoCapitalize="words"
       />
       <FormTextField
@@ -101,7 +101,7 @@ export function LocationFields({ control }: FieldsProps): ReactElement {
         name="displayPhone"
         label="Public phone (optional)"
         hint="Shown on your profile, and never in chat."
-        placeholder="0300 1234567"
+        placeholder="e.g. 0300 1234567"
         inputMode="tel"
       />
     </Card>

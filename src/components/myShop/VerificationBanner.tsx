@@ -38,7 +38,7 @@ function describeStatus({
     tone: 'good',
     icon: 'checkmark-circle',
     title,
-    message: 'Customers nearby can find and book your shop.',
+    message: 'Customers can find and book you.',
   };
 }
 

@@ -6,7 +6,7 @@ import {
   type DayHours,
   type WeeklyHours,
 } from '../../../domain/hours';
-import { shopProfileSchema } from '../../../domain/shops';
+import { isTakingOrders, shopProfileSchema } from '../../../domain/shops';
 import type { ManagedShop } from '../../../domain/verification';
 import { toDraftPhotos, uploadedPathsSchema } from '../../utils/draftPhoto';
 
@@ -33,6 +33,6 @@ export function getShopFormValues(shop: ManagedShop | null): DefaultValues<ShopF
     areaLabel: profile?.areaLabel ?? '',
     hours: profile?.hours ?? createWeeklyHours(DEFAULT_DAY_HOURS),
     displayPhone: profile?.displayPhone ?? '',
-    bookedUntil: profile?.bookedUntil ?? null,
+    bookedUntil: shop && !isTakingOrders(shop, new Date()) ? shop.bookedUntil : null,
   };
 }

@@ -4,11 +4,11 @@ import { getLocalWeekday, WEEKDAYS_FROM_MONDAY, type Weekday } from '../../../do
 import type { ShopCard } from '../../../domain/shops';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useStyles } from '../../hooks/useStyles';
-import { formatDayHours, formatTimeRange } from '../../utils/formatHours';
 import { WEEKDAY_LABELS } from '../../utils/labels';
 import { defineStyles } from '../../utils/theme';
 import { AppText, TextSpan } from '../AppText';
 import { Card, CardHeader } from '../Card';
+import { DayHoursText } from './DayHoursText';
 
 interface HoursCardProps {
   shop: Pick<ShopCard, 'hours' | 'utcOffsetMinutes'>;
@@ -24,7 +24,6 @@ const createStyles = defineStyles(({ colors, spacing, radii }) => ({
     borderRadius: radii.sm,
   },
   today: { backgroundColor: colors.brandWash },
-  times: { flex: 1 },
 }));
 
 export function HoursCard({ shop }: HoursCardProps): ReactElement {
@@ -32,7 +31,6 @@ export function HoursCard({ shop }: HoursCardProps): ReactElement {
   const today = getLocalWeekday(useCurrentMinute(), shop.utcOffsetMinutes);
 
   function renderDay(weekday: Weekday): ReactElement {
-    const day = shop.hours[weekday];
     const isToday = weekday === today;
     const weight = isToday ? 'semibold' : 'regular';
     return (
@@ -41,16 +39,7 @@ export function HoursCard({ shop }: HoursCardProps): ReactElement {
           {WEEKDAY_LABELS[weekday]}
           {isToday && <TextSpan tone="brand"> · Today</TextSpan>}
         </AppText>
-        <View style={styles.times}>
-          <AppText variant="small" weight={weight} tone={day ? 'ink' : 'inkFaint'} align="right">
-            {formatDayHours(day)}
-          </AppText>
-          {day?.break && (
-            <AppText variant="footnote" tone="inkSoft" align="right">
-              Break {formatTimeRange(day.break.from, day.break.to)}
-            </AppText>
-          )}
-        </View>
+        <DayHoursText day={shop.hours[weekday]} weight={weight} />
       </View>
     );
   }

@@ -41,7 +41,10 @@ export function ShopActionBar({ shop }: { shop: Shop }): ReactNode {
     );
   }
   return (
-    <BottomBar secondary={messageButton}>
+    <BottomBar
+      secondary={messageButton}
+      note={isOffline ? 'You can book when you’re back online.' : undefined}
+    >
       <Button
         label="Book order"
         disabled={isOffline}

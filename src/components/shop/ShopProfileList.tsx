@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Review } from '../../../domain/reviews';
 import type { Shop, Stars } from '../../../domain/shops';
@@ -15,6 +15,7 @@ import { ShopSummary } from './ShopSummary';
 interface ShopProfileListProps {
   shop: Shop;
   latestReview: Review | undefined;
+  startsAtReviews: boolean;
   onRefresh: () => Promise<void>;
 }
 
@@ -22,6 +23,7 @@ interface ShopProfileListProps {
 export function ShopProfileList({
   shop,
   latestReview,
+  startsAtReviews,
   onRefresh,
 }: ShopProfileListProps): ReactElement {
   const [stars, setStars] = useState<Stars>();
@@ -36,6 +38,15 @@ export function ShopProfileList({
     const list = listRef.current;
     list?.scrollToOffset({ offset: list.getFirstItemOffset() - filterHeight, animated: true });
   }
+
+  // The excerpt of `latestReview` is the last part of the header to change its height.
+  const isHeaderComplete = filterHeight > 0 && latestReview !== undefined;
+  const handleHeaderComplete = useEffectEvent(() => {
+    if (startsAtReviews) scrollToReviews();
+  });
+  useEffect(() => {
+    if (isHeaderComplete) handleHeaderComplete();
+  }, [isHeaderComplete]);
 
   function selectStars(value: Stars | undefined): void {
     const list = listRef.current;

@@ -14,7 +14,7 @@ export function getDeliveryStats({
 }: Pick<Shop, 'onTimeRate' | 'recentDeliveryCount'>): Stat[] {
   const deliveries = {
     value: recentDeliveryCount.toLocaleString('en-US'),
-    label: `orders, ${TRENDING_WINDOW_DAYS} days`,
+    label: `${recentDeliveryCount === 1 ? 'order' : 'orders'}, ${TRENDING_WINDOW_DAYS} days`,
   };
   if (onTimeRate === null) return [deliveries];
   return [{ value: formatOnTimeRate(onTimeRate), label: 'ready on time' }, deliveries];

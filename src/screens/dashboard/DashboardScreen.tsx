@@ -30,14 +30,14 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
   const openShopSetup = (): void => navigation.navigate('ShopSetup');
 
   function renderDashboard(dashboard: Dashboard): ReactElement {
-    const openProfile = (): void => navigation.navigate('ShopProfile', { shopId: dashboard.id });
+    const shopId = dashboard.id;
     return (
       <ScreenBody
         refreshControl={
           <PullToRefresh refreshing={resource.isRefreshing} onRefresh={resource.refresh} />
         }
       >
-        <Card onPress={openProfile}>
+        <Card onPress={() => navigation.navigate('ShopProfile', { shopId })}>
           <ShopIdentity
             shop={dashboard}
             detail="View your profile"
@@ -53,7 +53,10 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
           ordersByStage={dashboard.ordersByStage}
           onSelect={(filter) => navigation.navigate('OrderInbox', { filter })}
         />
-        <LatestReviews dashboard={dashboard} onShowAll={openProfile} />
+        <LatestReviews
+          dashboard={dashboard}
+          onShowAll={() => navigation.navigate('ShopProfile', { shopId, section: 'reviews' })}
+        />
       </ScreenBody>
     );
   }

@@ -26,7 +26,7 @@ function ProfileSkeleton(): ReactElement {
 }
 
 export function ShopProfileScreen({ route }: StackScreenProps<'ShopProfile'>): ReactElement {
-  const { shopId } = route.params;
+  const { shopId, section } = route.params;
   const resource = useShop(shopId);
   // Requested here, so that the reviews load in parallel with the shop.
   const [latestReview] = useShopReviews(shopId).items;
@@ -43,7 +43,12 @@ export function ShopProfileScreen({ route }: StackScreenProps<'ShopProfile'>): R
     }
     return (
       <>
-        <ShopProfileList shop={shop} latestReview={latestReview} onRefresh={resource.refresh} />
+        <ShopProfileList
+          shop={shop}
+          latestReview={latestReview}
+          startsAtReviews={section === 'reviews'}
+          onRefresh={resource.refresh}
+        />
         <ShopActionBar shop={shop} />
       </>
     );
