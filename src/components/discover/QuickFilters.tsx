@@ -8,7 +8,8 @@ import { defineStyles } from '../../utils/theme';
 import { Chip } from '../Chip';
 
 const createStyles = defineStyles(({ spacing }) => ({
-  row: { marginHorizontal: -spacing.gutter, marginBottom: -spacing.xs },
+  // A ScrollView grows by default, which would stretch the header over the list.
+  row: { flexGrow: 0, marginHorizontal: -spacing.gutter, marginBottom: -spacing.xs },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 }));
 
