@@ -45,7 +45,7 @@ export function DecisionBar({ shop, onDecided }: DecisionBarProps): ReactNode {
     invalidates: [['verifier'], ['shops']],
     onSuccess(_, { decision }) {
       setRefusal(null);
-      showToast(`${SUCCESS_MESSAGES[decision]}. The owner has been told.`);
+      showToast(`${SUCCESS_MESSAGES[decision]}. The owner has been told.`, { detail: shop.name });
       onDecided();
     },
   });
