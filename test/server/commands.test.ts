@@ -61,11 +61,14 @@ describe('the release server', () => {
   test('exits on SIGTERM although the database never confirms a close', async () => {
     const databaseUrl = new URL(server.databaseUrl);
     const { hostname, port } = databaseUrl;
+    let isConfirmingClose = true;
     databaseUrl.host = await startHalfOpenServer((socket) => {
       const upstream = connect(Number(port || 5432), hostname).on('error', () => {});
       socket.pipe(upstream).pipe(socket, { end: false });
+      upstream.on('end', () => isConfirmingClose && socket.end());
     });
     const { child } = await startReleaseServer({ DATABASE_URL: databaseUrl.href });
+    isConfirmingClose = false;
     child.kill('SIGTERM');
     expect(await once(child, 'exit')).toEqual([0, null]);
   });
