@@ -2,6 +2,7 @@ import { useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import type { UserNotification } from '../../domain/notifications';
 import { useServices } from '../context/ServicesContext';
+import { formatNotificationBody } from '../utils/notificationText';
 import { showToast } from '../utils/toast';
 import { useCurrentUser } from './useCurrentUser';
 import { useOpenNotification } from './useOpenNotification';
@@ -40,7 +41,7 @@ export function useLiveNotifications(): void {
     if (!user.pushEnabled) return;
     showToast(notification.title, {
       type: 'info',
-      detail: notification.body,
+      detail: formatNotificationBody(notification),
       onPress: () => openNotification(notification),
     });
   });

@@ -4,6 +4,7 @@ import type { NotificationKind, UserNotification } from '../../../domain/notific
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useStyles } from '../../hooks/useStyles';
 import { formatAge } from '../../utils/formatDate';
+import { formatNotificationBody } from '../../utils/notificationText';
 import { defineStyles } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -54,7 +55,7 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
           {title}
         </AppText>
         <AppText variant="small" tone="inkSoft" align="left" numberOfLines={3}>
-          {body}
+          {formatNotificationBody(notification)}
         </AppText>
         <AppText variant="footnote" tone="inkFaint">
           {age}

@@ -3,7 +3,7 @@ import { findMove, type OrderParty, type OrderStatus } from '../../../domain/ord
 import type { DeliveryMethod, Order, OrderSummary } from '../../../domain/orders';
 import { formatDate } from '../../utils/formatDate';
 import { formatCount } from '../../utils/formatNumber';
-import { isRightToLeft } from '../../utils/textDirection';
+import { forceLeftToRight } from '../../utils/textDirection';
 import type { Tone } from '../../utils/theme';
 import { getShopToday } from './shopDates';
 
@@ -40,11 +40,6 @@ export function describeDueState(
   };
 }
 
-/** An Urdu name at the start of an English sentence would reverse its direction. */
-function getSubject(name: string, fallback: string): string {
-  return isRightToLeft(name) ? fallback : name;
-}
-
 function describeCancellation(order: Order, viewerId: string, otherParty: string): string {
   const byUserId = order.history.at(-1)?.byUserId;
   if (byUserId === null) return 'Turpai cancelled this order.';
@@ -52,7 +47,7 @@ function describeCancellation(order: Order, viewerId: string, otherParty: string
 }
 
 function getCustomerDescriptions(order: Order): Record<OrderStatus, string> {
-  const shop = getSubject(order.shopName, 'The shop');
+  const shop = order.shopName;
   const canSkipFitting = findMove(order, 'shop', 'ready') !== undefined;
   return {
     requested: `${shop} has your request. It’s their turn to send a price.`,
@@ -78,7 +73,7 @@ function getCustomerDescriptions(order: Order): Record<OrderStatus, string> {
 }
 
 function getShopDescriptions(order: Order): Record<OrderStatus, string> {
-  const customer = getSubject(order.customerName, 'The customer');
+  const customer = order.customerName;
   return {
     requested: 'Your turn: send a price, or decline below.',
     quoted: `${customer} has your quote. It’s their turn to accept.`,
@@ -101,5 +96,5 @@ function getShopDescriptions(order: Order): Record<OrderStatus, string> {
 export function describeStatus(order: Order, party: OrderParty): string {
   const descriptions =
     party === 'customer' ? getCustomerDescriptions(order) : getShopDescriptions(order);
-  return descriptions[order.status];
+  return forceLeftToRight(descriptions[order.status]);
 }
