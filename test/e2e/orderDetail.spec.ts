@@ -86,6 +86,23 @@ test('a quote revised during Accept is not accepted, and its price shows', async
   await expectStage(page, 'Quoted');
 });
 
+test('an open sheet shows a change made behind it, and keeps its text', async ({
+  server,
+  openApp,
+}) => {
+  const { customer, owner, order, path } = await arrangeOrder(server);
+  const profile = await createMeasurementProfile(customer);
+  const page = await openApp({ account: owner, path });
+  await getButton(page, 'Quote a price').click();
+  await page.getByRole('textbox', { name: 'Price' }).fill('2,500');
+
+  await customer.patch(path, { version: order.version, measurementProfileId: profile.id });
+
+  await expect(page.getByRole('dialog').getByText('Measurements added')).toBeVisible();
+  await getButton(page, 'Send quote').click();
+  await expect(getTimelineRow(page, 'Quoted')).toContainText('Rs 2,500');
+});
+
 test('an alteration skips fitting with a note and a photo', async ({ server, openApp }) => {
   const { owner, path } = await arrangeOrder(server, {
     status: 'stitching',

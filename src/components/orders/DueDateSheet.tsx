@@ -1,15 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { z } from 'zod';
 import { LIMITS } from '../../../domain/limits';
 import { dueDateChangeSchema, type Order } from '../../../domain/orders';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { formatWeekdayDate } from '../../utils/formatDate';
-import { Button } from '../Button';
 import { DateField } from '../DateField';
 import { FormTextField } from '../FormTextField';
-import { OfflineBanner } from '../OfflineBanner';
-import { Sheet } from '../Sheet';
+import { OrderSheet } from './OrderSheet';
 import { createPastDateCheck, getShopToday } from './shopDates';
 import { useOrderChange } from './useOrderChange';
 
@@ -20,18 +18,27 @@ export function DueDateSheet({
   order: Order;
   onClose: () => void;
 }): ReactElement {
-  const isOffline = useIsOffline();
   const change = useOrderChange(order.id, onClose);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(
       dueDateChangeSchema.pick({ note: true }).extend({
-        dueDate: dueDateChangeSchema.shape.dueDate.superRefine(createPastDateCheck(order)),
+        dueDate: z.string().min(1, 'Choose the new date.').superRefine(createPastDateCheck(order)),
       }),
     ),
     defaultValues: { dueDate: '', note: '' },
   });
   return (
-    <Sheet visible title="Move due date" isDirty={formState.isDirty} onClose={onClose}>
+    <OrderSheet
+      order={order}
+      title="Move due date"
+      isDirty={formState.isDirty}
+      onClose={onClose}
+      submitButton={{
+        label: 'Save new date',
+        busy: change.isPending,
+        onPress: handleSubmit((fields) => change.run({ ...fields, version: order.version })),
+      }}
+    >
       <Controller
         control={control}
         name="dueDate"
@@ -58,13 +65,6 @@ export function DueDateSheet({
         maxLength={LIMITS.noteLength}
         multiline
       />
-      <OfflineBanner detail="You can send this when you’re back." />
-      <Button
-        label="Save new date"
-        busy={change.isPending}
-        disabled={isOffline}
-        onPress={handleSubmit((fields) => change.run({ ...fields, version: order.version }))}
-      />
-    </Sheet>
+    </OrderSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { getDefaultDueDate } from '../../../domain/dueDates';
 import { LIMITS } from '../../../domain/limits';
 import type { Order, StatusChange } from '../../../domain/orders';
@@ -47,7 +47,11 @@ export function NoteFields({
   startsCollapsed,
 }: MoveFieldsProps & { startsCollapsed: boolean }): ReactElement {
   const { field, fieldState } = useController({ control, name: 'photos' });
-  const [isCollapsed, setIsCollapsed] = useState(startsCollapsed);
+  const note = useWatch({ control, name: 'note' });
+  // The fields remount when the user returns from another screen, and must not hide their content.
+  const [isCollapsed, setIsCollapsed] = useState(
+    startsCollapsed && !note && field.value.length === 0,
+  );
   if (isCollapsed) {
     return (
       <Button

@@ -1,19 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { getDefaultDueDate } from '../../../domain/dueDates';
 import type { OrderMove } from '../../../domain/orderMoves';
 import type { Order } from '../../../domain/orders';
 import { useServices } from '../../context/ServicesContext';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { getLocalUris } from '../../utils/draftPhoto';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { OfflineBanner } from '../OfflineBanner';
-import { Sheet } from '../Sheet';
 import { NoteFields, QuoteFields } from './MoveFields';
 import { createMoveFormSchema } from './moveForm';
 import { getMovePrompt, isDestructiveMove } from './moveText';
+import { OrderSheet } from './OrderSheet';
 import { getShopToday } from './shopDates';
 import { useOrderChange } from './useOrderChange';
 
@@ -26,7 +23,7 @@ interface MoveSheetProps {
 /** Confirms a shop's move with an optional note and photo. A quote also takes its terms. */
 export function MoveSheet({ order, move, onClose }: MoveSheetProps): ReactElement {
   const { photos } = useServices();
-  const isOffline = useIsOffline();
+  const change = useOrderChange(order.id, onClose);
   const { title, message, submitLabel } = getMovePrompt(move);
   const isQuote = move.to === 'quoted';
   const { control, handleSubmit, getValues, formState } = useForm({
@@ -43,30 +40,30 @@ export function MoveSheet({ order, move, onClose }: MoveSheetProps): ReactElemen
     },
   });
 
-  function closeSheet(): void {
-    getLocalUris(getValues('photos')).forEach((uri) => void photos.deletePhoto(uri));
-    onClose();
-  }
-
-  const change = useOrderChange(order.id, closeSheet);
-  // The customer may add measurements while the sheet is open, which must not void the form.
-  const submitMove = handleSubmit((fields) => change.run({ ...fields, version: order.version }));
+  // The sheet also unmounts without `onClose`, when a change behind it rules out `move`.
+  useEffect(
+    () => () => getLocalUris(getValues('photos')).forEach((uri) => void photos.deletePhoto(uri)),
+    [getValues, photos],
+  );
 
   return (
-    <Sheet visible title={title} isDirty={formState.isDirty} onClose={closeSheet}>
+    <OrderSheet
+      order={order}
+      title={title}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+      submitButton={{
+        label: submitLabel,
+        variant: isDestructiveMove(move) ? 'danger' : 'primary',
+        busy: change.isPending,
+        onPress: handleSubmit((fields) => change.run({ ...fields, version: order.version })),
+      }}
+    >
       <AppText variant="small" tone="inkSoft">
         {message}
       </AppText>
       {isQuote && <QuoteFields control={control} order={order} />}
       <NoteFields control={control} startsCollapsed={isQuote || move.to === 'delivered'} />
-      <OfflineBanner detail="You can send this when you’re back." />
-      <Button
-        label={submitLabel}
-        variant={isDestructiveMove(move) ? 'danger' : 'primary'}
-        busy={change.isPending}
-        disabled={isOffline}
-        onPress={submitMove}
-      />
-    </Sheet>
+    </OrderSheet>
   );
 }

@@ -1,5 +1,4 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { useDebounce } from 'use-debounce';
 import {
   ACTIVE_STATUSES,
   canMoveDueDate,
@@ -10,16 +9,13 @@ import {
 import type { Order } from '../../../domain/orders';
 import { canReviewOrder } from '../../../domain/reviews';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import type { Button } from '../Button';
 import { DueDateSheet } from './DueDateSheet';
 import { MoveDialog } from './MoveDialog';
 import { MoveSheet } from './MoveSheet';
 import { ACTION_LABELS, isDestructiveMove } from './moveText';
+import { useIsOrderLocked } from './useIsOrderLocked';
 import { useOrderChange } from './useOrderChange';
-
-/** No move can be undone, so a tap aimed at the previous version must not land on the new one. */
-const COOLDOWN_MS = 1000;
 
 export type OrderButton = ComponentProps<typeof Button>;
 
@@ -36,17 +32,19 @@ function isOneTapMove({ action, to }: OrderMove): boolean {
 }
 
 function useActiveOrderButtons(order: Order, party: OrderParty): OrderButtons {
-  const isOffline = useIsOffline();
+  const isLocked = useIsOrderLocked(order);
   const change = useOrderChange(order.id);
-  const [settledVersion] = useDebounce(order.version, COOLDOWN_MS);
   const [promptTarget, setPromptTarget] = useState<OrderMove | 'due_date' | null>(null);
-  const disabled = isOffline || change.isPending || settledVersion !== order.version;
+  const disabled = isLocked || change.isPending;
+  const pendingStatus =
+    change.pendingInput && 'status' in change.pendingInput && change.pendingInput.status;
   const moves = getAllowedMoves(order, party);
 
   function createMoveButton(move: OrderMove): OrderButton {
     return {
       label: ACTION_LABELS[move.action],
       disabled,
+      busy: pendingStatus === move.to,
       onPress: () =>
         isOneTapMove(move)
           ? change.run({ status: move.to, version: order.version })
@@ -56,7 +54,8 @@ function useActiveOrderButtons(order: Order, party: OrderParty): OrderButtons {
 
   function renderPrompt(): ReactNode {
     const promptProps = { order, onClose: () => setPromptTarget(null) };
-    if (promptTarget === 'due_date') return <DueDateSheet {...promptProps} />;
+    if (promptTarget === 'due_date')
+      return canMoveDueDate(order, party) && <DueDateSheet {...promptProps} />;
     if (promptTarget === null || !moves.includes(promptTarget)) return null;
     return party === 'shop' ? (
       <MoveSheet move={promptTarget} {...promptProps} />
@@ -85,7 +84,7 @@ function useActiveOrderButtons(order: Order, party: OrderParty): OrderButtons {
   otherButtons.push(...otherMoves.map(createMoveButton));
 
   return {
-    mainButton: mainMove && { ...createMoveButton(mainMove), busy: change.isPending },
+    mainButton: mainMove && createMoveButton(mainMove),
     otherButtons,
     destructiveButton: destructiveMove && createMoveButton(destructiveMove),
     prompt: renderPrompt(),
