@@ -19,9 +19,8 @@ export function useMessageToasts(): void {
   const container = use(NavigationContainerRefContext);
 
   useEffect(() => {
-    if (!pushEnabled) return;
     return chat.onIncomingMessage(({ message, thread }) => {
-      if (isThreadShown(thread.id, container?.getCurrentRoute())) return;
+      if (!pushEnabled || isThreadShown(thread.id, container?.getCurrentRoute())) return;
       showToast(getOtherParty(thread, userId).name, {
         type: 'info',
         detail: formatMessagePreview(message),

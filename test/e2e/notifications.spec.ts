@@ -1,6 +1,7 @@
 import { advanceOrder, createOrder, createParties } from '../support/factories';
 import { getTab } from './support/chat';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/orders';
 
 test('the toast of a notification opens its order', async ({ server, openApp }) => {
   const parties = await createParties(server);
@@ -18,6 +19,25 @@ test('the toast of a notification opens its order', async ({ server, openApp }) 
   await page.getByRole('alert').getByText('Neel Tailors quoted Rs 2,500.').click();
 
   await expect(page.getByRole('heading', { name: `Order #${order.number}` })).toBeVisible();
+});
+
+test('a quote being typed survives opening another order from its toast', async ({
+  server,
+  openApp,
+}) => {
+  const parties = await createParties(server);
+  const order = await createOrder(parties);
+  const page = await openApp({ account: parties.owner, path: `/orders/${order.id}` });
+  const price = page.getByRole('textbox', { name: 'Price' });
+  await getButton(page, 'Quote a price').click();
+  await price.fill('2,500');
+
+  await createOrder(parties);
+  await page.getByRole('alert').getByText('Sana is asking for a quote.').click();
+  await expect(price).toBeHidden();
+  await getButton(page, 'Back').click();
+
+  await expect(price).toHaveValue('2,500');
 });
 
 test('what came while offline is counted and listed on return, until it is marked read', async ({
