@@ -43,6 +43,25 @@ test('Acceptance 5: Measurement validation', async ({ server, openApp }) => {
   expect(await getAllItems(customer, '/measurements')).toEqual([]);
 });
 
+test('saving again after a lost response creates one profile', async ({ server, openApp }) => {
+  const customer = await createCustomer(server);
+  const page = await openApp({ account: customer, path: '/measurements' });
+  await getButton(page, 'Add your first profile').click();
+  await page.getByLabel('Profile name').fill('Me');
+  await page.route(
+    `${page.apiUrl}/measurements`,
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Can’t reach Turpai.')).toBeVisible();
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('Measurements saved')).toBeVisible();
+  expect(await getAllItems(customer, '/measurements')).toHaveLength(1);
+});
+
 test('lengths are saved as people type them, also after switching the unit and back', async ({
   server,
   openApp,

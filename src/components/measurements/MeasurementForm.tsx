@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -64,6 +65,7 @@ export function MeasurementForm({ profile }: { profile?: MeasurementProfile }): 
   } = form;
   const unit = useWatch({ control, name: 'unit' });
   const { discardDialog, allowLeave } = useLeaveGuard(isDirty);
+  const [clientId] = useState(randomUUID);
   const [activeField, setActiveField] = useState<MeasurementField | null>(null);
   const [lastSwitch, setLastSwitch] = useState<UnitSwitch | null>(null);
 
@@ -76,7 +78,7 @@ export function MeasurementForm({ profile }: { profile?: MeasurementProfile }): 
     (fields: MeasurementProfileFields) =>
       profile
         ? api.measurements.updateProfile(profile.id, fields)
-        : api.measurements.createProfile(fields),
+        : api.measurements.createProfile({ ...fields, clientId }),
     {
       async onSuccess(saved) {
         // Awaited, so that the previous screen never shows the old values.

@@ -6,7 +6,10 @@ import type { Page } from '../../../domain/wire';
 export interface MeasurementsApi {
   /** All of them: the per-user limit fits in one page. */
   listProfiles(): Promise<MeasurementProfile[]>;
-  createProfile(profile: MeasurementProfileInput): Promise<MeasurementProfile>;
+  /** A repeated `clientId` overwrites the profile that it created, so a retry adds no copy. */
+  createProfile(
+    profile: MeasurementProfileInput & { clientId?: string },
+  ): Promise<MeasurementProfile>;
   updateProfile(profileId: string, profile: MeasurementProfileInput): Promise<MeasurementProfile>;
   deleteProfile(profileId: string): Promise<void>;
 }
