@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
+import { ActivityIndicator, TextInput, View } from 'react-native';
 import { messageTextSchema } from '../../../domain/chat';
 import { isBlank } from '../../../domain/text';
 import { useServices } from '../../context/ServicesContext';
@@ -26,8 +26,9 @@ interface ComposerProps {
   onDetachOrder: () => void;
 }
 
-const createStyles = defineStyles(({ spacing, radii }) => ({
+const createStyles = defineStyles(({ spacing, radii, sizes }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end', marginLeft: -spacing.md },
+  spinner: { width: sizes.touchTarget, height: sizes.touchTarget },
   box: {
     flex: 1,
     marginRight: spacing.sm,
@@ -83,16 +84,23 @@ export function Composer({ target, onDetachOrder }: ComposerProps): ReactElement
   return (
     <BottomBar>
       {orderId ? <OrderAttachment orderId={orderId} onRemove={onDetachOrder} /> : null}
-      {errorMessage ? <FieldError message={errorMessage} /> : null}
+      <FieldError message={errorMessage} />
       <View style={styles.row}>
-        <IconButton
-          icon="image-outline"
-          label="Send photos"
-          variant="plain"
-          tone="brand"
-          disabled={isPicking}
-          onPress={() => pickPhotos(MAX_PICKED_PHOTO_COUNT).then(setPickedUris)}
-        />
+        {isPicking ? (
+          <ActivityIndicator
+            aria-label="Preparing photos"
+            color={colors.brand}
+            style={styles.spinner}
+          />
+        ) : (
+          <IconButton
+            icon="image-outline"
+            label="Send photos"
+            variant="plain"
+            tone="brand"
+            onPress={() => pickPhotos(MAX_PICKED_PHOTO_COUNT).then(setPickedUris)}
+          />
+        )}
         <View style={[inputStyles.box, styles.box, Boolean(errorMessage) && inputStyles.invalid]}>
           <TextInput
             aria-label="Message"
