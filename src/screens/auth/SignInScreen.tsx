@@ -81,7 +81,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
         <Banner
           fullWidth
           icon="time-outline"
-          message="Your sign-in has expired. Sign in again to carry on where you left off."
+          message="Your sign-in has expired. Please sign in again."
         />
       )}
       <FormLayout
