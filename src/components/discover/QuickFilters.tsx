@@ -8,8 +8,7 @@ import { defineStyles } from '../../utils/theme';
 import { Chip } from '../Chip';
 
 const createStyles = defineStyles(({ spacing }) => ({
-  // A ScrollView grows by default, which would stretch the header over the list.
-  row: { flexGrow: 0, marginHorizontal: -spacing.gutter, marginBottom: -spacing.xs },
+  row: { marginHorizontal: -spacing.gutter, marginBottom: -spacing.xs },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 }));
 
