@@ -26,7 +26,7 @@ export const pageQuerySchema = z.object({
     .number<number>(`limit must be an integer from 1 to ${LIMITS.pageSize}.`)
     .int()
     .min(1)
-    .max(LIMITS.pageSize)
+    .max(LIMITS.pageSize, `A page holds at most ${LIMITS.pageSize} items.`)
     .default(20),
 });
 export type PageQuery = z.input<typeof pageQuerySchema>;
