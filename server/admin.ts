@@ -5,6 +5,7 @@ import { runCommand } from './command';
 import { createDatabase, type Database } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { findOrderIdByNumber, lockOrder } from './db/orders';
+import { recountShopScores } from './db/shopScores';
 import { findOrCreateUser, updateUser } from './db/users';
 import { ConfigurationError } from './errors';
 import { parseInput } from './http/validation';
@@ -13,7 +14,8 @@ import { moveOrder } from './services/orders/orderChanges';
 import { purgeExpiredUploads } from './services/uploads';
 import { readAdminSettings } from './settings';
 
-const USAGE = 'Usage: npm run admin -- add-verifier EMAIL | cancel-order NUMBER REASON';
+const USAGE =
+  'Usage: npm run admin -- add-verifier EMAIL | cancel-order NUMBER REASON | recount-scores';
 
 async function addVerifier(db: Database, emailText: string): Promise<string> {
   const email = parseInput(emailSchema, emailText);
@@ -41,19 +43,27 @@ async function cancelOrder(db: Database, numberText: string, reason: string): Pr
   return `Order #${number} is cancelled.`;
 }
 
+async function recountScores(db: Database): Promise<string> {
+  await recountShopScores(db, new Date());
+  return 'Every shop’s scores are recounted.';
+}
+
+function parseTask([name, subject, ...reasonWords]: string[]): (db: Database) => Promise<string> {
+  if (name === 'add-verifier' && subject) return (db) => addVerifier(db, subject);
+  if (name === 'cancel-order' && subject)
+    return (db) => cancelOrder(db, subject, reasonWords.join(' '));
+  if (name === 'recount-scores') return recountScores;
+  throw new ConfigurationError(USAGE);
+}
+
 await runCommand(async () => {
-  const [task, subject, ...reasonWords] = process.argv.slice(2);
-  if (!subject || (task !== 'add-verifier' && task !== 'cancel-order')) {
-    throw new ConfigurationError(USAGE);
-  }
+  const runTask = parseTask(process.argv.slice(2));
   const { DATABASE_URL, MEDIA_DIR } = readAdminSettings(process.env);
   await migrateDatabase(DATABASE_URL);
   const db = createDatabase(DATABASE_URL);
   try {
-    if (task === 'add-verifier') return console.log(await addVerifier(db, subject));
-
-    console.log(await cancelOrder(db, subject, reasonWords.join(' ')));
-    // A deleted customer's photos go with their order. Without MEDIA_DIR the hourly job removes them.
+    console.log(await runTask(db));
+    // Cancelling a deleted customer's order expires their photos. The hourly job also purges them.
     if (MEDIA_DIR) {
       const mediaFiles = await createMediaFiles(MEDIA_DIR);
       await purgeExpiredUploads({ db, mediaFiles, getNow: () => new Date() });

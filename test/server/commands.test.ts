@@ -111,6 +111,13 @@ describe('the admin command', () => {
     });
   });
 
+  test('recounts scores that were changed with plain SQL', async () => {
+    const { owner } = await createParties(server);
+    await server.db.query(`UPDATE shops SET star_counts = '{0,0,0,0,9}', rating_count = 9`);
+    await runToExit(['server/admin.ts', 'recount-scores']);
+    expect((await owner.get('/shops/mine')).body.ratingCount).toBe(0);
+  });
+
   test('cancels an accepted order and notifies both parties', async () => {
     const parties = await createParties(server);
     const order = await createOrder(parties, { status: 'cutting' });
