@@ -40,9 +40,14 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
 }
 
 export function dropDatabase(databaseUrl: string): Promise<void> {
-  return runMaintenance(databaseUrl, (client, name) =>
-    client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`),
-  );
+  return runMaintenance(databaseUrl, async (client, name) => {
+    // WITH (FORCE) would fail for a non-superuser whenever an autovacuum worker is connected.
+    await client.query(
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user',
+      [name],
+    );
+    await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
+  });
 }
 
 /** Creates an empty database with a unique name, for a test or a benchmark. */

@@ -22,6 +22,8 @@ export function createReviewRoutes({ reviews, orders }: Records): Routes {
         editedAt: null,
         reply: null,
         hidden: false,
+        reported: false,
+        customerId: user.id,
       });
       order.reviewId = review.id;
       return review;
