@@ -1,5 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { isQueryStale } from '../utils/isQueryStale';
 import { useServices } from './ServicesContext';
 
 const STALE_TIME_MS = 15_000;
@@ -26,7 +27,10 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactEleme
 
   useEffect(() => {
     function refetchStaleQueries(): void {
-      void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+      void queryClient.refetchQueries(
+        { type: 'active', predicate: isQueryStale },
+        { cancelRefetch: false },
+      );
     }
     const unsubscribeOffline = network.onOfflineChange((isOffline) => {
       if (!isOffline) refetchStaleQueries();

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { hashKey, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
+import { isQueryStale } from '../utils/isQueryStale';
 import { showErrorToast } from '../utils/toast';
 
 export interface LoadOptions {
@@ -35,7 +36,7 @@ export function useLoadState(queryKey: QueryKey, query: QueryState): LoadState {
   useFocusEffect(
     useCallback(() => {
       void queryClient.refetchQueries(
-        { stale: true, predicate: (cached) => cached.queryHash === queryHash },
+        { predicate: (cached) => cached.queryHash === queryHash && isQueryStale(cached) },
         { cancelRefetch: false },
       );
     }, [queryClient, queryHash]),

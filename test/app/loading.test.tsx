@@ -93,7 +93,9 @@ test('a failed refresh keeps the data and shows the reason', async () => {
 test('stale data reloads on return to the foreground', async () => {
   const load = jest.fn().mockResolvedValueOnce('Cutting').mockResolvedValue('Stitching');
   const { result } = renderHook(() => useResource(['orders'], load), { wrapper: Providers });
-  await advanceTime(60_000);
+  await advanceTime();
+  // No timer runs in the background.
+  jest.setSystemTime(Date.now() + 60_000);
   act(() => foreground.emit(true));
   await advanceTime();
   expect(result.current.data).toBe('Stitching');

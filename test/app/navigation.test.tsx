@@ -90,7 +90,7 @@ test('a stale list reloads when its screen regains the focus', async () => {
   await screen.findByText('Ammi');
   await pressText('Account');
   await customer.api.measurements.createProfile({ label: 'Khala', unit: 'in' });
-  await act(() => jest.advanceTimersByTimeAsync(20_000));
+  jest.setSystemTime(Date.now() + 20_000);
   await pressText('Measurements');
   expect(await screen.findByText('Khala')).toBeOnTheScreen();
 });
