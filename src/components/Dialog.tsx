@@ -35,8 +35,6 @@ const createStyles = defineStyles(({ colors, spacing, radii }) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  // A ScrollView grows by default, which would stretch the dialog to its maximum height.
-  scroll: { flexGrow: 0 },
   content: { gap: spacing.sm, paddingBottom: spacing.md },
 }));
 
@@ -67,7 +65,7 @@ export function Dialog({
         <View style={styles.dialog}>
           <ScrollView
             alwaysBounceVertical={false}
-            style={styles.scroll}
+
             contentContainerStyle={styles.content}
           >
             <AppText role="heading" variant="title">

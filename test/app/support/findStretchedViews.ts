@@ -35,19 +35,31 @@ function getSizing(node, axis, parent, parentSizing: Sizing): Sizing {
   return parentSizing === 'unbounded' ? 'unbounded' : 'content';
 }
 
+function getChildViews(node) {
+  return (node.children ?? []).filter((child) => typeof child !== 'string');
+}
+
 function getText(node): string {
   return typeof node === 'string' ? node : (node.children ?? []).map(getText).join(' ');
 }
 
+function isStretched(node, sizing, parentAxis) {
+  const axis = getMainAxis(node);
+  // Yoga grows no child while it measures a flex basis with an exact cross size.
+  if (axis === parentAxis && sizing[axis === 'width' ? 'height' : 'width'] === 'exact')
+    return false;
+  return sizing[axis] === 'content' && getChildViews(node).some(isGrowing);
+}
+
 /** Names each view under `node`, a result of `toJSON()`, that only a phone would stretch. */
 export function findStretchedViews(node, sizing = { width: 'exact', height: 'exact' }): string[] {
-  const children = (node.children ?? []).filter((child) => typeof child !== 'string');
-  const axis = getMainAxis(node);
-  if (sizing[axis] === 'content' && children.some(isGrowing)) return [`${axis}: ${getText(node)}`];
-  return children.flatMap((child) =>
-    findStretchedViews(child, {
+  return getChildViews(node).flatMap((child) => {
+    const childSizing = {
       width: getSizing(child, 'width', node, sizing.width),
       height: getSizing(child, 'height', node, sizing.height),
-    }),
-  );
+    };
+    return isStretched(child, childSizing, getMainAxis(node))
+      ? `${getMainAxis(child)}: ${getText(child)}`
+      : findStretchedViews(child, childSizing);
+  });
 }
