@@ -4,7 +4,7 @@ import { findOrCreateUser, updateUser } from '../../server/db/users';
 import type { Services } from '../../server/services/services';
 import { storeUpload } from '../../server/services/uploads';
 import { drawClothPattern } from '../../src/utils/clothPattern';
-import type { Random } from '../../bench/support/random';
+import type { Random } from '../random';
 
 export interface SeedContext extends Services {
   random: Random;

@@ -1,4 +1,4 @@
-import { createRandom } from '../../bench/support/random';
+import { createRandom } from '../random';
 import { DAY_MS } from '../../domain/dates';
 import { LIMITS } from '../../domain/limits';
 import type { Shop } from '../../domain/shops';

@@ -9,7 +9,7 @@ export interface Random {
 const MODULUS = 2 ** 31 - 1;
 const MULTIPLIER = 48_271;
 
-/** The MINSTD generator, so that every run measures the same data. `seed` is a positive integer. */
+/** The MINSTD generator, so that every run generates the same data. `seed` is a positive integer. */
 export function createRandom(seed: number): Random {
   let state = seed;
   function getFraction(): number {
