@@ -11,11 +11,11 @@ export function AuthStack({ hasSession }: { hasSession: boolean }): ReactElement
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {hasSession ? (
-        <Stack.Screen name="ChooseRole" component={ChooseRoleScreen} />
+        <Stack.Screen name="ChooseRole" getComponent={() => ChooseRoleScreen} />
       ) : (
         <>
-          <Stack.Screen name="SignIn" component={SignInScreen} />
-          <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+          <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+          <Stack.Screen name="VerifyCode" getComponent={() => VerifyCodeScreen} />
         </>
       )}
     </Stack.Navigator>

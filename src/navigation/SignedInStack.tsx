@@ -34,25 +34,27 @@ export function SignedInStack({ role }: { role: Role }): ReactElement {
       )}
     >
       <Stack.Screen name="Tabs">{() => <TabNavigator role={role} />}</Stack.Screen>
-      <Stack.Screen name="ShopProfile" component={ShopProfileScreen} />
-      <Stack.Screen name="EditAccount" component={EditAccountScreen} />
-      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-      <Stack.Screen name="Credits" component={CreditsScreen} />
+      <Stack.Screen name="ShopProfile" getComponent={() => ShopProfileScreen} />
+      <Stack.Screen name="EditAccount" getComponent={() => EditAccountScreen} />
+      <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+      <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
       {role !== 'verifier' && (
         <>
-          <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
-          <Stack.Screen name="Notifications" component={NotificationsScreen} />
-          <Stack.Screen name="Chat" component={ChatScreen} />
+          <Stack.Screen name="OrderDetail" getComponent={() => OrderDetailScreen} />
+          <Stack.Screen name="Notifications" getComponent={() => NotificationsScreen} />
+          <Stack.Screen name="Chat" getComponent={() => ChatScreen} />
         </>
       )}
       {role === 'customer' && (
         <>
-          <Stack.Screen name="MeasurementEditor" component={MeasurementEditorScreen} />
-          <Stack.Screen name="BookOrder" component={BookOrderScreen} />
-          <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
+          <Stack.Screen name="MeasurementEditor" getComponent={() => MeasurementEditorScreen} />
+          <Stack.Screen name="BookOrder" getComponent={() => BookOrderScreen} />
+          <Stack.Screen name="WriteReview" getComponent={() => WriteReviewScreen} />
         </>
       )}
-      {role === 'verifier' && <Stack.Screen name="VerifierShop" component={VerifierShopScreen} />}
+      {role === 'verifier' && (
+        <Stack.Screen name="VerifierShop" getComponent={() => VerifierShopScreen} />
+      )}
     </Stack.Navigator>
   );
 }

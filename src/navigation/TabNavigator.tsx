@@ -9,7 +9,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 function renderTabScreen<Name extends keyof TabRoutes>(tab: TabDefinition<Name>): ReactElement {
-  return <Tab.Screen key={tab.name} name={tab.name} component={tab.component} />;
+  return <Tab.Screen key={tab.name} name={tab.name} getComponent={tab.getComponent} />;
 }
 
 export function TabNavigator({ role }: { role: Role }): ReactElement {

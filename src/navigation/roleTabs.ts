@@ -28,7 +28,7 @@ export type TabDefinition<Names extends keyof TabRoutes = keyof TabRoutes> = {
     name: Name;
     label: string;
     icon: TabIconName;
-    component: ComponentType<TabScreenProps<Name>>;
+    getComponent: () => ComponentType<TabScreenProps<Name>>;
     badge?: 'orders' | 'chats';
   };
 }[Names];
@@ -37,7 +37,7 @@ const CHATS_TAB: TabDefinition = {
   name: 'Chats',
   label: 'Chats',
   icon: 'chatbubbles',
-  component: ChatsScreen,
+  getComponent: () => ChatsScreen,
   badge: 'chats',
 };
 
@@ -45,34 +45,44 @@ const ACCOUNT_TAB: TabDefinition = {
   name: 'Account',
   label: 'Account',
   icon: 'person',
-  component: AccountScreen,
+  getComponent: () => AccountScreen,
 };
 
 export const ROLE_TABS: Record<Role, TabDefinition[]> = {
   customer: [
-    { name: 'Discover', label: 'Discover', icon: 'compass', component: DiscoverScreen },
+    { name: 'Discover', label: 'Discover', icon: 'compass', getComponent: () => DiscoverScreen },
     {
       name: 'MyOrders',
       label: 'Orders',
       icon: 'receipt',
-      component: MyOrdersScreen,
+      getComponent: () => MyOrdersScreen,
       badge: 'orders',
     },
     CHATS_TAB,
-    { name: 'Measurements', label: 'Measurements', icon: 'body', component: MeasurementsScreen },
+    {
+      name: 'Measurements',
+      label: 'Measurements',
+      icon: 'body',
+      getComponent: () => MeasurementsScreen,
+    },
     ACCOUNT_TAB,
   ],
   shop: [
-    { name: 'Dashboard', label: 'Dashboard', icon: 'stats-chart', component: DashboardScreen },
+    {
+      name: 'Dashboard',
+      label: 'Dashboard',
+      icon: 'stats-chart',
+      getComponent: () => DashboardScreen,
+    },
     {
       name: 'OrderInbox',
       label: 'Orders',
       icon: 'receipt',
-      component: OrderInboxScreen,
+      getComponent: () => OrderInboxScreen,
       badge: 'orders',
     },
     CHATS_TAB,
-    { name: 'ShopSetup', label: 'Shop', icon: 'storefront', component: ShopSetupScreen },
+    { name: 'ShopSetup', label: 'Shop', icon: 'storefront', getComponent: () => ShopSetupScreen },
     ACCOUNT_TAB,
   ],
   verifier: [
@@ -80,9 +90,14 @@ export const ROLE_TABS: Record<Role, TabDefinition[]> = {
       name: 'VerifierQueue',
       label: 'Queue',
       icon: 'shield-checkmark',
-      component: VerifierQueueScreen,
+      getComponent: () => VerifierQueueScreen,
     },
-    { name: 'ReportedReviews', label: 'Reports', icon: 'flag', component: ReportedReviewsScreen },
+    {
+      name: 'ReportedReviews',
+      label: 'Reports',
+      icon: 'flag',
+      getComponent: () => ReportedReviewsScreen,
+    },
     ACCOUNT_TAB,
   ],
 };
