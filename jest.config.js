@@ -11,6 +11,7 @@ const UNCOMPILED_PACKAGES = [
 ];
 
 export default {
+  maxWorkers: 2,
   testTimeout: 60_000,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
