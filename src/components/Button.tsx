@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useStyles } from '../hooks/useStyles';
 import { useTheme } from '../hooks/useTheme';
 import { defineStyles, type ColorName } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger' | 'dangerSecondary';
@@ -73,7 +74,7 @@ export function Button({
         style,
       ]}
     >
-      {busy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {busy && <Spinner aria-hidden tone={foreground} />}
       {!busy && icon && <Icon name={icon} size={18} tone={foreground} />}
       <AppText
         variant={compact ? 'small' : 'body'}

@@ -18,6 +18,9 @@ interface DialogProps {
   children?: ReactNode;
 }
 
+type DiscardDialogProps = Pick<DialogProps, 'visible' | 'onConfirm' | 'onCancel'> &
+  Partial<Pick<DialogProps, 'title' | 'message'>>;
+
 const createStyles = defineStyles(({ colors, spacing, radii }) => ({
   scrim: {
     flex: 1,
@@ -87,9 +90,7 @@ export function Dialog({
   );
 }
 
-export function DiscardDialog(
-  dialogProps: Pick<DialogProps, 'visible' | 'onConfirm' | 'onCancel'>,
-): ReactElement {
+export function DiscardDialog(dialogProps: DiscardDialogProps): ReactElement {
   return (
     <Dialog
       title="Discard your changes?"

@@ -1,15 +1,15 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
 import type { PagedItems } from '../hooks/usePagedList';
 import { useStyles } from '../hooks/useStyles';
-import { useTheme } from '../hooks/useTheme';
 import { defineStyles } from '../utils/theme';
 import { Banner } from './Banner';
 import { ErrorState } from './ErrorState';
 import { PullToRefresh } from './PullToRefresh';
 import { SkeletonList } from './Skeleton';
+import { Spinner } from './Spinner';
 
 // By default FlashList anchors the first visible row, which hides rows added above it.
 const NO_SCROLL_ANCHOR = { disabled: true };
@@ -45,7 +45,6 @@ export function PagedList<Item extends { id: string }>({
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const styles = useStyles(createStyles);
-  const { colors } = useTheme();
   const bottomInset = useBottomInset();
 
   function renderEnd(): ReactNode {
@@ -54,7 +53,7 @@ export function PagedList<Item extends { id: string }>({
       return list.error ? <ErrorState error={list.error} onRetry={list.refresh} /> : empty;
     }
     if (list.isLoadingMore) {
-      return <ActivityIndicator aria-label="Loading more" color={colors.brand} />;
+      return <Spinner aria-label="Loading more" />;
     }
     if (list.hasLoadMoreFailed) {
       return (

@@ -1,8 +1,18 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
+import type { LoadState } from '../hooks/useLoadState';
 import { useStyles } from '../hooks/useStyles';
 import { defineStyles } from '../utils/theme';
+import { PullToRefresh } from './PullToRefresh';
+
+interface ScreenBodyProps extends Omit<
+  ScrollViewProps,
+  'contentContainerStyle' | 'refreshControl'
+> {
+  /** Enables pull to refresh. */
+  loadState?: LoadState;
+}
 
 export const createScreenStyles = defineStyles(({ colors, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
@@ -20,17 +30,18 @@ export function Screen({ children }: PropsWithChildren): ReactElement {
 }
 
 /** A scrolling column of cards inside the gutter. */
-export function ScreenBody({
-  children,
-  contentContainerStyle,
-  ...scrollProps
-}: ScrollViewProps): ReactElement {
+export function ScreenBody({ loadState, children, ...scrollProps }: ScreenBodyProps): ReactElement {
   const styles = useStyles(createScreenStyles);
   const bottomInset = useBottomInset();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.body, contentContainerStyle]}
+      contentContainerStyle={styles.body}
+      refreshControl={
+        loadState && (
+          <PullToRefresh refreshing={loadState.isRefreshing} onRefresh={loadState.refresh} />
+        )
+      }
       {...scrollProps}
     >
       {children}

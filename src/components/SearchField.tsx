@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStyles } from '../hooks/useStyles';
 import { useTheme } from '../hooks/useTheme';
-import { isRightToLeft } from '../utils/textDirection';
-import { MAX_FONT_SCALE } from '../utils/theme';
+import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { createInputStyles } from './inputStyles';
@@ -23,18 +22,15 @@ export function SearchField({
   style,
 }: SearchFieldProps): ReactElement {
   const styles = useStyles(createInputStyles);
-  const { colors, spacing } = useTheme();
+  const { spacing } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.box, isFocused && styles.focused, style]}>
       <Icon name="search" size={18} tone="inkSoft" />
-      <TextInput
+      <AppTextInput
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
-        placeholderTextColor={colors.inkFaint}
-        cursorColor={colors.brand}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.default}
         value={value}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
@@ -42,7 +38,6 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[styles.input, isRightToLeft(value) && styles.rightToLeft]}
       />
       {value !== '' && (
         <IconButton

@@ -9,9 +9,9 @@ import { showToast } from '../../utils/toast';
 import { Banner } from '../Banner';
 import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
-import { Dialog } from '../Dialog';
+import { DiscardDialog } from '../Dialog';
 import { FormLayout } from '../FormLayout';
-import { PartyRow } from '../orders/PartyRow';
+import { PartyRow } from '../PartyRow';
 import { FitAndFabricFields, GarmentFields, HandoverFields } from './BookingFields';
 import {
   createBookingFormSchema,
@@ -99,13 +99,10 @@ export function BookingForm({ shop, draft, pastOrder }: BookingFormProps): React
       <GarmentFields control={control} shop={shop} />
       <FitAndFabricFields control={control} />
       <HandoverFields control={control} shop={shop} />
-      <Dialog
+      <DiscardDialog
         visible={isConfirmingReset}
         title="Discard this draft?"
         message="What you entered and its photos are removed."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        destructive
         onConfirm={resetForm}
         onCancel={() => setIsConfirmingReset(false)}
       />

@@ -1,20 +1,20 @@
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { messageTextSchema } from '../../../domain/chat';
 import { isBlank } from '../../../domain/text';
 import { useServices } from '../../context/ServicesContext';
 import { useChatClient, useChatState } from '../../hooks/useChat';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useStyles } from '../../hooks/useStyles';
-import { useTheme } from '../../hooks/useTheme';
 import type { MessageTarget } from '../../services/chat/chatState';
-import { isRightToLeft } from '../../utils/textDirection';
-import { defineStyles, MAX_FONT_SCALE } from '../../utils/theme';
+import { defineStyles } from '../../utils/theme';
 import { showToast } from '../../utils/toast';
+import { AppTextInput } from '../AppTextInput';
 import { BottomBar } from '../BottomBar';
 import { FieldError } from '../Field';
 import { IconButton } from '../IconButton';
 import { createInputStyles } from '../inputStyles';
+import { Spinner } from '../Spinner';
 import { OrderAttachment } from './ChatOrderCard';
 import { SendPhotosSheet } from './SendPhotosSheet';
 
@@ -42,7 +42,6 @@ export function Composer({ target, onDetachOrder }: ComposerProps): ReactElement
   const { threadId, orderId } = target;
   const styles = useStyles(createStyles);
   const inputStyles = useStyles(createInputStyles);
-  const { colors } = useTheme();
   const { photos } = useServices();
   const chat = useChatClient();
   const { pickPhotos, isPicking, settingsDialog } = usePhotoPicker();
@@ -87,11 +86,7 @@ export function Composer({ target, onDetachOrder }: ComposerProps): ReactElement
       <FieldError message={errorMessage} />
       <View style={styles.row}>
         {isPicking ? (
-          <ActivityIndicator
-            aria-label="Preparing photos"
-            color={colors.brand}
-            style={styles.spinner}
-          />
+          <Spinner aria-label="Preparing photos" style={styles.spinner} />
         ) : (
           <IconButton
             icon="image-outline"
@@ -102,20 +97,13 @@ export function Composer({ target, onDetachOrder }: ComposerProps): ReactElement
           />
         )}
         <View style={[inputStyles.box, styles.box, Boolean(errorMessage) && inputStyles.invalid]}>
-          <TextInput
+          <AppTextInput
             aria-label="Message"
             placeholder="Message"
             multiline
-            maxFontSizeMultiplier={MAX_FONT_SCALE.default}
             value={draft}
             onChangeText={(text) => chat.setDraft(threadId, text)}
-            placeholderTextColor={colors.inkFaint}
-            cursorColor={colors.brand}
-            style={[
-              inputStyles.input,
-              styles.input,
-              isRightToLeft(draft) && inputStyles.rightToLeft,
-            ]}
+            style={styles.input}
           />
         </View>
         <IconButton

@@ -1,13 +1,13 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, FlatList, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import type { PagedItems } from '../../hooks/usePagedList';
 import { useStyles } from '../../hooks/useStyles';
-import { useTheme } from '../../hooks/useTheme';
 import type { MessageRow } from '../../utils/messageRows';
 import { defineStyles } from '../../utils/theme';
 import { Banner } from '../Banner';
 import { IconButton } from '../IconButton';
 import { PhotoViewer } from '../photos/PhotoViewer';
+import { Spinner } from '../Spinner';
 import { MessageItem } from './MessageItem';
 
 /** Within this offset from the newest message, the list follows new arrivals. */
@@ -37,7 +37,6 @@ const createStyles = defineStyles(({ colors, spacing, radii, shadows }) => ({
 /** An inverted list, which keeps the newest message above the input as the keyboard opens. */
 export function MessageList({ messages, partyName }: MessageListProps): ReactElement {
   const styles = useStyles(createStyles);
-  const { colors } = useTheme();
   const listRef = useRef<FlatList<MessageRow>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const [openPhoto, setOpenPhoto] = useState<string | null>(null);
@@ -54,7 +53,7 @@ export function MessageList({ messages, partyName }: MessageListProps): ReactEle
 
   function renderOlderStatus(): ReactNode {
     if (!messages.hasLoadMoreFailed) {
-      return <ActivityIndicator aria-label="Loading older messages" color={colors.brand} />;
+      return <Spinner aria-label="Loading older messages" />;
     }
     return (
       <Banner

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
-import { useTheme } from '../../hooks/useTheme';
 import { defineStyles } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { Spinner } from '../Spinner';
 
 interface MapStatusProps {
   summary: string;
@@ -38,11 +38,10 @@ const createStyles = defineStyles(({ colors, radii, shadows, sizes, spacing }) =
 
 export function MapStatus({ summary, isLoading, onSearchHere }: MapStatusProps): ReactElement {
   const styles = useStyles(createStyles);
-  const { colors } = useTheme();
   return (
     <View style={styles.row}>
       <View role="status" aria-live="polite" style={[styles.floating, styles.status]}>
-        {isLoading && <ActivityIndicator aria-hidden color={colors.brand} />}
+        {isLoading && <Spinner aria-hidden />}
         <AppText variant="caption" weight="semibold">
           {isLoading ? 'Finding shops…' : summary}
         </AppText>

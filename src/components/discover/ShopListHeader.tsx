@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useFilterStore } from '../../context/DiscoverContext';
 import { useStyles } from '../../hooks/useStyles';
-import { useTheme } from '../../hooks/useTheme';
 import type { NearbyShop } from '../../services/search/searchCriteria';
 import { defineStyles } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { SegmentedControl } from '../SegmentedControl';
+import { Spinner } from '../Spinner';
 import { TrendingStrip } from './TrendingStrip';
 
 const SORT_OPTIONS = [
@@ -34,7 +34,6 @@ export function ShopListHeader({
   onExplainRanking,
 }: ShopListHeaderProps): ReactElement {
   const styles = useStyles(createStyles);
-  const { colors } = useTheme();
   const filters = useFilterStore((state) => state.filters);
   const updateFilters = useFilterStore((state) => state.updateFilters);
   return (
@@ -44,9 +43,7 @@ export function ShopListHeader({
       )}
       <View style={styles.row}>
         <AppText role="heading" variant="section">{`Within ${filters.radiusKm} km`}</AppText>
-        {isUpdating && (
-          <ActivityIndicator aria-label="Updating" color={colors.brand} style={styles.spinner} />
-        )}
+        {isUpdating && <Spinner aria-label="Updating" style={styles.spinner} />}
         {!isUpdating && filters.sort === 'rating' && (
           <IconButton
             icon="information-circle-outline"

@@ -7,9 +7,10 @@ import { CATEGORY_LABELS } from '../../utils/labels';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Field } from '../Field';
+import { Icon } from '../Icon';
+import { PartyRow } from '../PartyRow';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { Touchable } from '../Touchable';
-import { PartyRow } from './PartyRow';
 
 /** The other party, and what the customer asked for. */
 export function RequestCard({ order, party }: { order: Order; party: OrderParty }): ReactElement {
@@ -27,7 +28,7 @@ export function RequestCard({ order, party }: { order: Order; party: OrderParty 
             detail={category}
             photoUrl={order.shopPhotoUrl}
             shopId={shopId}
-            hasChevron
+            right={<Icon name="chevron-forward" size={18} tone="inkFaint" />}
           />
         </Touchable>
       )}

@@ -1,15 +1,15 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { usePhotoUploads } from '../../hooks/usePhotoUploads';
 import { useStyles } from '../../hooks/useStyles';
-import { useTheme } from '../../hooks/useTheme';
 import { isServerPath, type DraftPhoto } from '../../utils/draftPhoto';
 import { defineStyles, MAX_FONT_SCALE } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Field } from '../Field';
 import { Icon } from '../Icon';
+import { Spinner } from '../Spinner';
 import { Touchable } from '../Touchable';
 import { PHOTO_TILE_SIZE, PhotoTile } from './PhotoTile';
 
@@ -50,7 +50,6 @@ export function PhotoField({
   error,
 }: PhotoFieldProps): ReactElement {
   const styles = useStyles(createStyles);
-  const { colors } = useTheme();
   const { photos } = useServices();
   const { pickPhotos, isPicking, settingsDialog } = usePhotoPicker();
   const { getUploadState, retryUploads } = usePhotoUploads(value, onChange);
@@ -105,7 +104,7 @@ export function PhotoField({
             style={styles.addButton}
           >
             {isPicking ? (
-              <ActivityIndicator aria-hidden color={colors.brand} />
+              <Spinner aria-hidden />
             ) : (
               <Icon name="camera-outline" size={24} tone="brand" />
             )}

@@ -15,7 +15,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { FormLayout } from '../FormLayout';
 import { FormTextField } from '../FormTextField';
-import { ShopIdentity } from '../shop/ShopIdentity';
+import { PartyRow } from '../PartyRow';
 import { StitchDivider } from '../StitchDivider';
 import { DeleteReviewButton } from './DeleteReviewButton';
 import { RatingField } from './RatingField';
@@ -81,9 +81,12 @@ export function ReviewForm({ order, review, onDone }: ReviewFormProps): ReactEle
         />
       )}
       <Card>
-        <ShopIdentity
-          shop={{ id: order.shopId, name: order.shopName, photoUrl: order.shopPhotoUrl }}
+        <PartyRow
+          name={order.shopName}
           detail={`Order #${order.number} · ${CATEGORY_LABELS[order.category]}`}
+          photoUrl={order.shopPhotoUrl}
+          shopId={order.shopId}
+          wrapDetail
         />
         <StitchDivider />
         <RatingField control={control} />

@@ -9,10 +9,9 @@ import { Icon } from '../../components/Icon';
 import { VerificationBanner } from '../../components/myShop/VerificationBanner';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { PullToRefresh } from '../../components/PullToRefresh';
+import { PartyRow } from '../../components/PartyRow';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen, ScreenBody } from '../../components/Screen';
-import { ShopIdentity } from '../../components/shop/ShopIdentity';
 import { getDeliveryStats, getRatingStat } from '../../components/shop/shopStats';
 import { StatRow } from '../../components/StatRow';
 import { TabHeader } from '../../components/TabHeader';
@@ -32,15 +31,14 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
   function renderDashboard(dashboard: Dashboard): ReactElement {
     const shopId = dashboard.id;
     return (
-      <ScreenBody
-        refreshControl={
-          <PullToRefresh refreshing={resource.isRefreshing} onRefresh={resource.refresh} />
-        }
-      >
+      <ScreenBody loadState={resource}>
         <Card onPress={() => navigation.navigate('ShopProfile', { shopId })}>
-          <ShopIdentity
-            shop={dashboard}
+          <PartyRow
+            name={dashboard.name}
             detail="View your profile"
+            photoUrl={dashboard.photoUrl}
+            shopId={shopId}
+            wrapDetail
             right={<Icon name="chevron-forward" size={18} tone="outline" />}
           />
         </Card>

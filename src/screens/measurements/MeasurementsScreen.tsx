@@ -7,7 +7,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { MeasurementGrid } from '../../components/measurements/MeasurementGrid';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { PullToRefresh } from '../../components/PullToRefresh';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
@@ -39,11 +38,7 @@ export function MeasurementsScreen({ navigation }: TabScreenProps<'Measurements'
       <OfflineBanner />
       <ResourceView resource={resource}>
         {(profiles) => (
-          <ScreenBody
-            refreshControl={
-              <PullToRefresh refreshing={resource.isRefreshing} onRefresh={resource.refresh} />
-            }
-          >
+          <ScreenBody loadState={resource}>
             {profiles.map((profile) => (
               <Card
                 key={profile.id}

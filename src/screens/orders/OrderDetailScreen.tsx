@@ -11,7 +11,6 @@ import { RequestCard } from '../../components/orders/RequestCard';
 import { SnapshotCard } from '../../components/orders/SnapshotCard';
 import { StatusCard } from '../../components/orders/StatusCard';
 import { useOrderButtons } from '../../components/orders/useOrderButtons';
-import { PullToRefresh } from '../../components/PullToRefresh';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -26,11 +25,7 @@ function OrderView({ order, loadState }: { order: Order; loadState: LoadState })
   // A customer comes for the progress, and a tailor for the garment and its measurements.
   return (
     <>
-      <ScreenBody
-        refreshControl={
-          <PullToRefresh refreshing={loadState.isRefreshing} onRefresh={loadState.refresh} />
-        }
-      >
+      <ScreenBody loadState={loadState}>
         {order.isCustomerDeleted && <Banner message="This customer has deleted their account." />}
         <StatusCard order={order} party={party} buttons={otherButtons} />
         <OrderTerms order={order} party={party} />

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { DetailHeader } from '../../components/DetailHeader';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { PullToRefresh } from '../../components/PullToRefresh';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { ChangesCard } from '../../components/verifier/ChangesCard';
@@ -33,11 +32,7 @@ export function VerifierShopScreen({
       <ResourceView resource={resource}>
         {(shop) => (
           <>
-            <ScreenBody
-              refreshControl={
-                <PullToRefresh refreshing={resource.isRefreshing} onRefresh={resource.refresh} />
-              }
-            >
+            <ScreenBody loadState={resource}>
               <QueueCard shop={shop} />
               {shop.rejectReason && (
                 <Banner tone="critical" title="Reason given" message={shop.rejectReason} />

@@ -1,17 +1,18 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStyles } from '../../hooks/useStyles';
-import { defineStyles } from '../../utils/theme';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Avatar } from '../photos/Avatar';
+import { useStyles } from '../hooks/useStyles';
+import { defineStyles } from '../utils/theme';
+import { AppText } from './AppText';
+import { Avatar } from './photos/Avatar';
 
 interface PartyRowProps {
   name: string;
   detail: string;
   photoUrl?: string | null;
   shopId?: string;
-  hasChevron?: boolean;
+  /** By default `detail` is truncated to one line. */
+  wrapDetail?: boolean;
+  right?: ReactNode;
 }
 
 const createStyles = defineStyles(({ spacing }) => ({
@@ -19,13 +20,14 @@ const createStyles = defineStyles(({ spacing }) => ({
   text: { flex: 1 },
 }));
 
-/** The other party of an order or a booking. */
+/** The avatar and name of a customer or, with `shopId`, a shop. */
 export function PartyRow({
   name,
   detail,
   photoUrl,
   shopId,
-  hasChevron,
+  wrapDetail = false,
+  right,
 }: PartyRowProps): ReactElement {
   const styles = useStyles(createStyles);
   return (
@@ -35,11 +37,16 @@ export function PartyRow({
         <AppText variant="section" align="left" numberOfLines={2}>
           {name}
         </AppText>
-        <AppText variant="caption" tone="inkFaint" align="left" numberOfLines={1}>
+        <AppText
+          variant="caption"
+          tone="inkFaint"
+          align="left"
+          numberOfLines={wrapDetail ? undefined : 1}
+        >
           {detail}
         </AppText>
       </View>
-      {hasChevron && <Icon name="chevron-forward" size={18} tone="inkFaint" />}
+      {right}
     </View>
   );
 }
