@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { CELL_PATTERN } from './cells';
+import { CELL_PATTERN, MAX_CELL_LENGTH, MIN_CELL_LENGTH } from './cells';
 import { LIMITS } from './limits';
 import { searchTextSchema } from './searchText';
 import { categorySchema } from './shops';
 import { pageQuerySchema } from './wire';
 
-const CELLS_MESSAGE = 'cells must be geohashes of 3 to 7 characters, separated by commas.';
+const CELLS_MESSAGE = `cells must be geohashes of ${MIN_CELL_LENGTH} to ${MAX_CELL_LENGTH} characters, separated by commas.`;
 
 const cellListSchema = z
   .string(CELLS_MESSAGE)

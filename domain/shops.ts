@@ -91,10 +91,14 @@ export const shopProfileSchema = z.object({
 });
 export type ShopProfile = z.output<typeof shopProfileSchema>;
 
+type ShopAvailability = Pick<ShopCard, 'bookedUntil' | 'utcOffsetMinutes'>;
+
 /** False until the `bookedUntil` date has passed at the shop. Booking is allowed either way. */
-export function isTakingOrders(
-  shop: Pick<ShopCard, 'bookedUntil' | 'utcOffsetMinutes'>,
-  now: Date,
-): boolean {
+export function isTakingOrders(shop: ShopAvailability, now: Date): boolean {
   return shop.bookedUntil === null || shop.bookedUntil < getLocalDate(now, shop.utcOffsetMinutes);
+}
+
+/** The `bookedUntil` date, or null once it has passed. */
+export function getCurrentBookedUntil(shop: ShopAvailability, now: Date): string | null {
+  return isTakingOrders(shop, now) ? null : shop.bookedUntil;
 }

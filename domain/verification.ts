@@ -83,6 +83,11 @@ export function submitProfile(current: ShopState | null, profile: ShopProfile): 
   };
 }
 
+/** What the owner last submitted, including a change that awaits approval. */
+export function getSubmittedProfile(shop: ShopState): ShopProfile {
+  return { ...shop, ...shop.pendingChange };
+}
+
 export function isAwaitingReview(shop: ShopState): boolean {
   return shop.verification === 'pending' || shop.pendingChange !== null;
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useIsOffline } from '../hooks/useIsOffline';
-import { ApiError, getErrorMessage } from '../services/api/http';
+import { getErrorMessage, hasErrorStatus } from '../services/api/http';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
@@ -10,7 +10,7 @@ interface ErrorStateProps {
 
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   const isOffline = useIsOffline();
-  if (error instanceof ApiError && error.status === 404) {
+  if (hasErrorStatus(error, 404)) {
     return <EmptyState icon="search-outline" title="We couldn’t find that" hint={error.message} />;
   }
   return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { STAR_VALUES } from '../../domain/reviews';
 import { useStyles } from '../hooks/useStyles';
+import { formatCount } from '../utils/formatNumber';
 import { defineStyles } from '../utils/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -47,7 +48,7 @@ export function StarInput({ value, onChange }: StarInputProps): ReactElement {
         <Touchable
           key={star}
           role="radio"
-          aria-label={star === 1 ? '1 star' : `${star} stars`}
+          aria-label={formatCount(star, 'star')}
           aria-checked={star === value}
           onPress={() => onChange(star)}
           style={styles.target}

@@ -1,12 +1,10 @@
 import { parseThreadId } from '../../domain/chat';
 import type { Shop } from '../../domain/shops';
-import { useServices } from '../context/ServicesContext';
 import type { ChatParty } from '../services/chat/chatState';
 import { getOtherParty, UNNAMED_PARTY } from '../utils/chatText';
 import { useChatState } from './useChat';
 import { useCurrentUser } from './useCurrentUser';
-import { getOrderKey } from './useOrder';
-import { useResource } from './useResource';
+import { useOrder } from './useOrder';
 import { useShop } from './useShop';
 
 interface ChatPartyDetails {
@@ -17,7 +15,6 @@ interface ChatPartyDetails {
 
 /** Until a thread exists, the other party is named by the shop or the order that opened the chat. */
 export function useChatParty(threadId: string, orderId = ''): ChatPartyDetails {
-  const { api } = useServices();
   const user = useCurrentUser();
   const isCustomer = user.role === 'customer';
   const thread = useChatState((state) => state.threads[threadId]);
@@ -25,9 +22,7 @@ export function useChatParty(threadId: string, orderId = ''): ChatPartyDetails {
     ({ outbox }) => outbox.find((message) => message.threadId === threadId)?.recipient,
   );
   const { data: threadShop } = useShop(parseThreadId(threadId).shopId);
-  const { data: order } = useResource(getOrderKey(orderId), () => api.orders.getOrder(orderId), {
-    enabled: orderId !== '',
-  });
+  const { data: order } = useOrder(orderId, { enabled: orderId !== '' });
   const shop = isCustomer ? threadShop : undefined;
 
   function findParty(): ChatParty {

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { LIMITS } from '../../domain/limits';
 import { Dialog } from '../components/Dialog';
 import { useServices } from '../context/ServicesContext';
 import type { PhotoRejection } from '../services/photos/photoService';
@@ -7,7 +8,7 @@ import { useCurrentUser } from './useCurrentUser';
 
 const REJECTION_MESSAGES: Record<PhotoRejection, string> = {
   unreadable: 'That file could not be opened as a photo. Choose another.',
-  tooLarge: 'That photo is larger than 10 MB. Choose a smaller one.',
+  tooLarge: `That photo is larger than ${LIMITS.imageBytes / 2 ** 20} MB. Choose a smaller one.`,
 };
 
 interface PhotoPicker {

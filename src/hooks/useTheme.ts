@@ -1,7 +1,7 @@
-import { useContext } from 'react';
+import { use } from 'react';
 import { ThemeContext } from '../context/ThemeContext';
 import type { Theme } from '../utils/theme';
 
 export function useTheme(): Theme {
-  return useContext(ThemeContext);
+  return use(ThemeContext);
 }

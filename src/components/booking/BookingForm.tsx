@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 import type { Order } from '../../../domain/orders';
-import { isTakingOrders, type Shop } from '../../../domain/shops';
+import { getCurrentBookedUntil, type Shop } from '../../../domain/shops';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { formatDate } from '../../utils/formatDate';
 import { showToast } from '../../utils/toast';
@@ -57,6 +57,7 @@ export function BookingForm({ shop, draft, pastOrder }: BookingFormProps): React
     setIsConfirmingReset(false);
   }
 
+  const bookedUntil = getCurrentBookedUntil(shop, new Date());
   const footer = (
     <BottomBar
       note={
@@ -82,10 +83,10 @@ export function BookingForm({ shop, draft, pastOrder }: BookingFormProps): React
         photoUrl={shop.photoUrl}
         shopId={shop.id}
       />
-      {shop.bookedUntil && !isTakingOrders(shop, new Date()) ? (
+      {bookedUntil ? (
         <Banner
           icon="calendar-outline"
-          message={`Booked until ${formatDate(shop.bookedUntil)}. You can still send a request.`}
+          message={`Booked until ${formatDate(bookedUntil)}. You can still send a request.`}
         />
       ) : null}
       {isRestored && (

@@ -8,7 +8,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useAction, type Action } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getOrderKey } from '../../hooks/useOrder';
-import { ApiError } from '../../services/api/http';
+import { ApiError, hasErrorCode, hasErrorStatus } from '../../services/api/http';
 import { isServerPath } from '../../utils/draftPhoto';
 import { showErrorToast, showToast } from '../../utils/toast';
 import type { BookingFormValues } from './bookingFormValues';
@@ -46,7 +46,7 @@ export function useSendBooking(
     try {
       return await api.orders.bookOrder(booking);
     } catch (error) {
-      if (!(error instanceof ApiError) || error.code !== REFUSAL_CODES.uploadMissing) throw error;
+      if (!hasErrorCode(error, REFUSAL_CODES.uploadMissing)) throw error;
       return api.orders.bookOrder({ ...booking, referencePhotoUrls: await reuploadPhotos() });
     }
   }
@@ -75,7 +75,7 @@ export function useSendBooking(
         });
         return;
       }
-      setIsUnconfirmed(error instanceof ApiError && error.status === null);
+      setIsUnconfirmed(hasErrorStatus(error, null));
       showErrorToast(error);
     },
   });

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { isTakingOrders } from '../../../domain/shops';
+import { getCurrentBookedUntil } from '../../../domain/shops';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useStyles } from '../../hooks/useStyles';
@@ -41,7 +41,7 @@ export const ShopResultCard = memo(function ShopResultCard({
 }): ReactElement {
   const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
-  const now = useCurrentMinute();
+  const bookedUntil = getCurrentBookedUntil(shop, useCurrentMinute());
   const specialities = shop.categories
     .map((category) => CATEGORY_SHORT_LABELS[category])
     .join(', ');
@@ -79,12 +79,12 @@ export const ShopResultCard = memo(function ShopResultCard({
         <AppText variant="caption" tone="inkSoft">
           <OpenStatus shop={shop} />
         </AppText>
-        {shop.bookedUntil !== null && !isTakingOrders(shop, now) && (
+        {bookedUntil !== null && (
           <AppText
             variant="caption"
             weight="medium"
             tone="caution"
-          >{`Booked until ${formatDate(shop.bookedUntil)}`}</AppText>
+          >{`Booked until ${formatDate(bookedUntil)}`}</AppText>
         )}
       </View>
     </Card>

@@ -6,8 +6,8 @@ import {
   type DayHours,
   type WeeklyHours,
 } from '../../../domain/hours';
-import { isTakingOrders, shopProfileSchema } from '../../../domain/shops';
-import type { ManagedShop } from '../../../domain/verification';
+import { getCurrentBookedUntil, shopProfileSchema } from '../../../domain/shops';
+import { getSubmittedProfile, type ManagedShop } from '../../../domain/verification';
 import { toDraftPhotos, uploadedPathsSchema } from '../../utils/draftPhoto';
 
 export const DEFAULT_DAY_HOURS: DayHours = { open: '11:00', close: '21:00' };
@@ -19,9 +19,8 @@ export const shopFormSchema = shopProfileSchema.extend({
 });
 export type ShopFormValues = z.input<typeof shopFormSchema>;
 
-/** The owner edits what they last submitted, which includes a change that awaits approval. */
 export function getShopFormValues(shop: ManagedShop | null): DefaultValues<ShopFormValues> {
-  const profile = shop && { ...shop, ...shop.pendingChange };
+  const profile = shop && getSubmittedProfile(shop);
   return {
     name: profile?.name ?? '',
     type: profile?.type ?? 'tailor',
@@ -33,6 +32,6 @@ export function getShopFormValues(shop: ManagedShop | null): DefaultValues<ShopF
     areaLabel: profile?.areaLabel ?? '',
     hours: profile?.hours ?? createWeeklyHours(DEFAULT_DAY_HOURS),
     displayPhone: profile?.displayPhone ?? '',
-    bookedUntil: shop && !isTakingOrders(shop, new Date()) ? shop.bookedUntil : null,
+    bookedUntil: shop && getCurrentBookedUntil(shop, new Date()),
   };
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getStageRange, type OrderParty } from '../../../domain/orderMoves';
 import type { OrderSummary } from '../../../domain/orders';
-import { formatRupees, STATUS_LABELS } from '../../../domain/orderText';
+import { STATUS_LABELS } from '../../../domain/orderText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useStyles } from '../../hooks/useStyles';
@@ -13,7 +13,7 @@ import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Photo } from '../photos/Photo';
-import { describeDueState } from './orderDescriptions';
+import { describeDueState, formatQuote } from './orderDescriptions';
 import { STATUS_TONES } from './statusAppearance';
 
 /** An order's index here is the number of filled segments in its progress bar. */
@@ -39,7 +39,7 @@ function formatCategory({ category, description }: OrderSummary): string {
 /** The one fact about the order that matters most to `party` at its stage. */
 function getHighlight(order: OrderSummary, party: OrderParty): { label: string; tone: ColorName } {
   const { status, wantedBy, quotePkr } = order;
-  const price = quotePkr === null ? 'No quote' : formatRupees(quotePkr);
+  const price = formatQuote(quotePkr);
   if (party === 'customer' && status === 'requested')
     return { label: 'Waiting for a quote', tone: 'inkSoft' };
   if (party === 'customer' && status === 'quoted')

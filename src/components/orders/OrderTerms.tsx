@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import type { OrderParty } from '../../../domain/orderMoves';
 import type { Order } from '../../../domain/orders';
-import { formatRupees } from '../../../domain/orderText';
 import { formatShortDate } from '../../utils/formatDate';
 import { StatRow, type Stat } from '../StatRow';
-import { DELIVERY_LABELS } from './orderDescriptions';
+import { DELIVERY_LABELS, formatQuote } from './orderDescriptions';
 
 function getDateStat({ dueDate, wantedBy }: Order): Stat {
   if (dueDate) return { value: formatShortDate(dueDate), label: 'due date' };
@@ -17,7 +16,7 @@ export function OrderTerms({ order, party }: { order: Order; party: OrderParty }
   return (
     <StatRow
       stats={[
-        { value: quotePkr === null ? 'No quote' : formatRupees(quotePkr), label: 'price' },
+        { value: formatQuote(quotePkr), label: 'price' },
         getDateStat(order),
         {
           value: DELIVERY_LABELS[delivery],

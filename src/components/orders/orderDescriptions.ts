@@ -1,6 +1,7 @@
 import { getDueState, type DueState } from '../../../domain/dueDates';
 import { findMove, type OrderParty, type OrderStatus } from '../../../domain/orderMoves';
 import type { DeliveryMethod, Order, OrderSummary } from '../../../domain/orders';
+import { formatRupees } from '../../../domain/orderText';
 import { formatDate } from '../../utils/formatDate';
 import { formatCount } from '../../utils/formatNumber';
 import { forceLeftToRight } from '../../utils/textDirection';
@@ -20,6 +21,10 @@ export const DELIVERY_LABELS: Record<DeliveryMethod, string> = {
   pickup: 'Pickup',
   delivery: 'Delivery',
 };
+
+export function formatQuote(quotePkr: number | null): string {
+  return quotePkr === null ? 'No quote' : formatRupees(quotePkr);
+}
 
 function formatDueDate(dueDate: string, daysLeft: number): string {
   if (daysLeft < 0) return `${formatCount(-daysLeft, 'day')} overdue`;

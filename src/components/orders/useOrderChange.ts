@@ -4,13 +4,13 @@ import { REFUSAL_CODES } from '../../../domain/wire';
 import { useServices } from '../../context/ServicesContext';
 import { useAction, type Action } from '../../hooks/useAction';
 import { getOrderKey } from '../../hooks/useOrder';
-import { ApiError } from '../../services/api/http';
+import { hasErrorCode } from '../../services/api/http';
 import { showErrorToast, showToast } from '../../utils/toast';
 
 type OrderChange = StatusChangeInput | DueDateChange | MeasurementAddition;
 
 function showChangeError(error: Error): void {
-  if (error instanceof ApiError && error.code === REFUSAL_CODES.staleVersion) {
+  if (hasErrorCode(error, REFUSAL_CODES.staleVersion)) {
     showToast('This order has just changed', {
       type: 'info',
       detail: 'Check the latest details first.',

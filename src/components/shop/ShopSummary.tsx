@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getDistanceKm } from '../../../domain/geo';
-import { isTakingOrders, type Shop } from '../../../domain/shops';
+import { getCurrentBookedUntil, type Shop } from '../../../domain/shops';
 import { useOrigin } from '../../context/DiscoverContext';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useStyles } from '../../hooks/useStyles';
@@ -34,7 +34,7 @@ function getDistanceStat(origin: Origin, shop: Shop): Stat {
 export function ShopSummary({ shop }: { shop: Shop }): ReactElement {
   const styles = useStyles(createStyles);
   const origin = useOrigin();
-  const now = useCurrentMinute();
+  const bookedUntil = getCurrentBookedUntil(shop, useCurrentMinute());
   const isListed = shop.verification === 'verified';
   const firstStat = origin ? getDistanceStat(origin, shop) : getRatingStat(shop);
   return (
@@ -61,10 +61,10 @@ export function ShopSummary({ shop }: { shop: Shop }): ReactElement {
           ))}
         </View>
       </View>
-      {shop.bookedUntil !== null && !isTakingOrders(shop, now) && (
+      {bookedUntil !== null && (
         <Banner
           icon="calendar-outline"
-          title={`Booked until ${formatDate(shop.bookedUntil)}`}
+          title={`Booked until ${formatDate(bookedUntil)}`}
           message="New requests may have to wait until then."
         />
       )}

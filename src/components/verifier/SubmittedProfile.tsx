@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ManagedShop } from '../../../domain/verification';
+import { getSubmittedProfile, type ManagedShop } from '../../../domain/verification';
 import { Card, CardHeader } from '../Card';
 import { Field } from '../Field';
 import { PinMap } from '../map/PinMap';
@@ -8,7 +8,7 @@ import { PROFILE_FIELD_LABELS, ProfileValue, type ProfileField } from './Profile
 
 /** Every field of the profile, as it would be listed after approval. */
 export function SubmittedProfile({ shop }: { shop: ManagedShop }): ReactElement {
-  const profile = { ...shop, ...shop.pendingChange };
+  const profile = getSubmittedProfile(shop);
 
   function renderFields(fields: ProfileField[]): ReactElement[] {
     return fields.map((field) => (

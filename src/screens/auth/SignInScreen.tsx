@@ -20,7 +20,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useResource } from '../../hooks/useResource';
 import type { AuthScreenProps } from '../../navigation/routes';
-import { ApiError, getErrorMessage } from '../../services/api/http';
+import { getErrorMessage, hasErrorStatus } from '../../services/api/http';
 
 const signInSchema = z
   .object({ method: z.enum(['email', 'phone']), email: z.string(), phone: z.string() })
@@ -68,7 +68,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
     onSuccess: (_result, contact) => navigation.navigate('VerifyCode', contact),
     onError(error) {
       setError(method, { message: getErrorMessage(error) });
-      setIsRateLimited(error instanceof ApiError && error.status === 429);
+      setIsRateLimited(hasErrorStatus(error, 429));
     },
   });
   const submitForm = handleSubmit((contact) => requestCode.run(contact));

@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import type { CodeVerification, Contact, SignInMethods, SignInResult } from '../../../domain/auth';
-import { ApiError } from './http';
+import { hasErrorStatus } from './http';
 
 export interface AuthApi {
   getSignInMethods(): Promise<SignInMethods>;
@@ -22,7 +22,7 @@ export function createAuthApi(http: AxiosInstance): AuthApi {
       try {
         await http.post('/auth/sign-out', undefined, { headers });
       } catch (error) {
-        if (!(error instanceof ApiError) || error.status !== 401) throw error;
+        if (!hasErrorStatus(error, 401)) throw error;
       }
     },
   };

@@ -32,6 +32,14 @@ export class ApiError extends Error {
   }
 }
 
+export function hasErrorStatus(error: unknown, status: ApiError['status']): boolean {
+  return error instanceof ApiError && error.status === status;
+}
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : UNEXPECTED_MESSAGE;
 }

@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import type { ShopProfile } from '../../../domain/shops';
 import type { ManagedShop } from '../../../domain/verification';
-import { ApiError } from './http';
+import { hasErrorStatus } from './http';
 
 export interface MyShopApi {
   /** Resolves to null until the owner has saved a profile. */
@@ -15,7 +15,7 @@ export function createMyShopApi(http: AxiosInstance): MyShopApi {
       try {
         return (await http.get<ManagedShop>('/shops/mine')).data;
       } catch (error) {
-        if (error instanceof ApiError && error.status === 404) return null;
+        if (hasErrorStatus(error, 404)) return null;
         throw error;
       }
     },

@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import type { Message, MessagesQuery, Thread, ThreadPage } from '../../../domain/chat';
 import type { Page, PageQuery } from '../../../domain/wire';
-import { ApiError } from './http';
+import { hasErrorStatus } from './http';
 
 export interface ThreadsApi {
   listThreads(query: PageQuery): Promise<ThreadPage>;
@@ -22,7 +22,7 @@ export function createThreadsApi(http: AxiosInstance): ThreadsApi {
       try {
         return (await http.get(getThreadPath(threadId))).data;
       } catch (error) {
-        if (error instanceof ApiError && error.status === 404) return null;
+        if (hasErrorStatus(error, 404)) return null;
         throw error;
       }
     },
