@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useLiveNotifications } from '../hooks/useLiveNotifications';
-import { useMessageToasts } from '../hooks/useMessageToasts';
+import { useMessageToasts } from '../hooks/chat/useMessageToasts';
+import { useLiveNotifications } from '../hooks/notifications/useLiveNotifications';
 import { useUserRefresh } from '../hooks/useUserRefresh';
 import { DiscoverProvider } from './DiscoverContext';
 import { SheetProvider } from './SheetContext';

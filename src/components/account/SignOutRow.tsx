@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useUnsentCount } from '../../hooks/useChat';
+import { useUnsentCount } from '../../hooks/chat/useChat';
 import { useSignOut } from '../../hooks/useSignOut';
 import { Dialog } from '../Dialog';
 import { SettingsRow } from '../SettingsRow';

@@ -3,6 +3,8 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 import type { Order } from '../../../domain/orders';
 import { getCurrentBookedUntil, type Shop } from '../../../domain/shops';
+import type { BookingDraft } from '../../hooks/booking/useBookingDraft';
+import { useSendBooking } from '../../hooks/booking/useSendBooking';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { formatDate } from '../../utils/formatDate';
 import { showToast } from '../../utils/toast';
@@ -18,8 +20,6 @@ import {
   createBookingValues,
   type BookingFormValues,
 } from './bookingFormValues';
-import type { BookingDraft } from './useBookingDraft';
-import { useSendBooking } from './useSendBooking';
 
 export interface BookingFormProps {
   shop: Shop;

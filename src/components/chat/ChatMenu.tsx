@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { Thread } from '../../../domain/chat';
 import type { Shop } from '../../../domain/shops';
+import { useThreadBlock } from '../../hooks/chat/useThreadBlock';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useThreadBlock } from '../../hooks/useThreadBlock';
 import { IconButton } from '../IconButton';
 import { SettingsRow } from '../SettingsRow';
 import { Sheet } from '../Sheet';

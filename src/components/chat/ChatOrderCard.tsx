@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DUE_STATUSES } from '../../../domain/dueDates';
 import { STATUS_LABELS } from '../../../domain/orderText';
+import { useOrderCardDetails, type OrderCardDetails } from '../../hooks/chat/useOrderCardDetails';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStyles } from '../../hooks/useStyles';
 import { formatDate } from '../../utils/formatDate';
@@ -12,7 +13,6 @@ import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { STATUS_ICONS } from '../orders/statusAppearance';
-import { useOrderCardDetails, type OrderCardDetails } from './useOrderCardDetails';
 
 const createStyles = defineStyles(({ colors, spacing, radii }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

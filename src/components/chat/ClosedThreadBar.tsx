@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Thread } from '../../../domain/chat';
-import { useThreadBlock } from '../../hooks/useThreadBlock';
+import { useThreadBlock } from '../../hooks/chat/useThreadBlock';
 import { AppText } from '../AppText';
 import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { DeliveryStatus } from '../../utils/messageRows';
 import type { ColorName } from '../../utils/theme';
 import { Icon, type IconName } from '../Icon';
+import type { DeliveryStatus } from './messageRows';
 
 export const DELIVERY_STATUS_LABELS: Record<DeliveryStatus, string> = {
   pending: 'Pending',

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
 import { ERASED_MESSAGE_TEXT, formatMessagePreview } from '../../utils/chatText';
 import { formatTime } from '../../utils/formatDate';
-import type { MessageView } from '../../utils/messageRows';
 import { defineStyles } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Photo } from '../photos/Photo';
 import { Touchable } from '../Touchable';
 import { DELIVERY_STATUS_LABELS, DeliveryMark } from './DeliveryMark';
+import type { MessageView } from './messageRows';
 import { UploadProgress } from './UploadProgress';
 
 interface MessageBubbleProps {

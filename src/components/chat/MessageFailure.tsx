@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useChatClient } from '../../hooks/useChat';
+import { useChatClient } from '../../hooks/chat/useChat';
 import { useStyles } from '../../hooks/useStyles';
 import { defineStyles } from '../../utils/theme';
 import { AppText } from '../AppText';

@@ -4,13 +4,13 @@ import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useStyles } from '../../hooks/useStyles';
 import { formatDay } from '../../utils/formatDate';
 import { formatCount } from '../../utils/formatNumber';
-import type { MessageRow } from '../../utils/messageRows';
 import { defineStyles } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { ChatOrderCard } from './ChatOrderCard';
 import { MessageBubble } from './MessageBubble';
 import { MessageFailure } from './MessageFailure';
+import type { MessageRow } from './messageRows';
 
 interface MessageItemProps extends MessageRow {
   partyName: string;

@@ -2,13 +2,13 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { FlatList, View } from 'react-native';
 import type { PagedItems } from '../../hooks/usePagedList';
 import { useStyles } from '../../hooks/useStyles';
-import type { MessageRow } from '../../utils/messageRows';
 import { defineStyles } from '../../utils/theme';
 import { Banner } from '../Banner';
 import { IconButton } from '../IconButton';
 import { PhotoViewer } from '../photos/PhotoViewer';
 import { Spinner } from '../Spinner';
 import { MessageItem } from './MessageItem';
+import type { MessageRow } from './messageRows';
 
 /** Within this offset from the newest message, the list follows new arrivals. */
 const FOLLOW_OFFSET = 160;

@@ -1,19 +1,19 @@
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useChatState } from '../../hooks/useChat';
+import { useChatState } from '../../hooks/chat/useChat';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useStyles } from '../../hooks/useStyles';
 import { formatMessagePreview } from '../../utils/chatText';
 import { formatDay, formatTime } from '../../utils/formatDate';
 import { defineStyles } from '../../utils/theme';
-import type { ThreadRow } from '../../utils/threadRows';
 import { AppText } from '../AppText';
 import { CountBadge } from '../Badge';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Avatar } from '../photos/Avatar';
 import { DELIVERY_STATUS_LABELS, DeliveryMark } from './DeliveryMark';
+import type { ThreadRow } from './threadRows';
 
 export const THREAD_AVATAR_SIZE = 48;
 

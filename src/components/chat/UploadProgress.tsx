@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useChatState } from '../../hooks/useChat';
+import { useChatState } from '../../hooks/chat/useChat';
 import { useStyles } from '../../hooks/useStyles';
 import { defineStyles } from '../../utils/theme';
 import { Badge } from '../Badge';

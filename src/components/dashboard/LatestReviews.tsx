@@ -1,10 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import type { Dashboard } from '../../../domain/dashboard';
+import { useReviewCards } from '../../hooks/reviews/useReviewCards';
 import { formatCount } from '../../utils/formatNumber';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card, CardHeader } from '../Card';
-import { useReviewCards } from '../reviews/useReviewCards';
 import { SectionLabel } from '../SectionLabel';
 
 interface LatestReviewsProps {

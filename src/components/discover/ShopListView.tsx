@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useFilterStore, useOriginStore } from '../../context/DiscoverContext';
-import { useShopList, useTrendingShops } from '../../hooks/useShopSearch';
+import { useShopList, useTrendingShops } from '../../hooks/discover/useShopSearch';
 import type { NearbyShop, SearchCriteria } from '../../services/search/searchCriteria';
 import { formatCount } from '../../utils/formatNumber';
 import { AppText } from '../AppText';

@@ -3,19 +3,19 @@ import { Keyboard } from 'react-native';
 import { getDistanceKm, type Position } from '../../../domain/geo';
 import { useOriginStore } from '../../context/DiscoverContext';
 import { useServices } from '../../context/ServicesContext';
-import { useRingCamera } from '../../hooks/useRingCamera';
+import { useRingCamera } from '../../hooks/discover/useRingCamera';
 import { useTheme } from '../../hooks/useTheme';
 import { toScreenPoint, type Size } from '../../services/map/mapGeometry';
 import type { MapMarker, MapRing } from '../../services/map/mapView';
 import type { MapShops } from '../../services/search/nearestSearch';
 import type { NearbyShop } from '../../services/search/searchCriteria';
 import { formatCount } from '../../utils/formatNumber';
-import { getShopAreas } from '../../utils/shopAreas';
-import { findClusters, type ShopCluster } from '../../utils/shopClusters';
 import { IconButton } from '../IconButton';
 import { ZoomButtons } from '../map/ZoomButtons';
 import { MapStatus } from './MapStatus';
 import { SelectedShops } from './SelectedShops';
+import { getShopAreas } from './shopAreas';
+import { findClusters, type ShopCluster } from './shopClusters';
 import { OriginMarker, ShopMarker } from './ShopMarkers';
 
 /** The height at the bottom of the map that a selected shop's card can cover. */

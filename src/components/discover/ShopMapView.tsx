@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOrigin } from '../../context/DiscoverContext';
-import { useMapShops } from '../../hooks/useShopSearch';
+import { useMapShops } from '../../hooks/discover/useShopSearch';
 import type { SearchCriteria } from '../../services/search/searchCriteria';
 import { formatCount } from '../../utils/formatNumber';
 import { ErrorState } from '../ErrorState';

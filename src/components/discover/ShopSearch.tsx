@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useFilterStore } from '../../context/DiscoverContext';
-import { useOpenNowRefetch } from '../../hooks/useOpenNowRefetch';
+import { useOpenNowRefetch } from '../../hooks/discover/useOpenNowRefetch';
 import { useSearchText } from '../../hooks/useSearchText';
 import type { SearchCriteria } from '../../services/search/searchCriteria';
 import type { Origin } from '../../store/originStore';

@@ -2,9 +2,9 @@ import { useMemo, type ReactElement } from 'react';
 import type { Position } from '../../../domain/geo';
 import { useServices } from '../../context/ServicesContext';
 import { useStyles } from '../../hooks/useStyles';
-import { describePosition } from '../../utils/describePosition';
 import { defineStyles } from '../../utils/theme';
 import { Badge } from '../Badge';
+import { describePosition } from './describePosition';
 import { MapFrame } from './MapFrame';
 import { PinMarker } from './PinMarker';
 

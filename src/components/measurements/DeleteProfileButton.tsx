@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
+import { PROFILES_KEY } from '../../hooks/measurements/useMeasurementProfiles';
 import { useAction } from '../../hooks/useAction';
-import { PROFILES_KEY } from '../../hooks/useMeasurementProfiles';
 import { DeleteButton } from '../DeleteButton';
 
 interface DeleteProfileButtonProps {

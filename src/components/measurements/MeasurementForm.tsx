@@ -16,11 +16,11 @@ import {
   type MeasurementUnit,
 } from '../../../domain/measurements';
 import { useServices } from '../../context/ServicesContext';
+import { PROFILES_KEY } from '../../hooks/measurements/useMeasurementProfiles';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { PROFILES_KEY } from '../../hooks/useMeasurementProfiles';
 import { showToast } from '../../utils/toast';
 import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';

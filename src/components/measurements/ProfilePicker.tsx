@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import type { MeasurementProfile } from '../../../domain/measurements';
+import { useMeasurementProfiles } from '../../hooks/measurements/useMeasurementProfiles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useMeasurementProfiles } from '../../hooks/useMeasurementProfiles';
 import { Banner } from '../Banner';
 import { Chip } from '../Chip';
 import { ChipGroup, type Option } from '../ChipGroup';

@@ -6,6 +6,7 @@ import { useForm, type FieldErrors } from 'react-hook-form';
 import type { ShopProfile } from '../../../domain/shops';
 import { isAwaitingReview, type ManagedShop } from '../../../domain/verification';
 import { useServices } from '../../context/ServicesContext';
+import { useShopDraft } from '../../hooks/myShop/useShopDraft';
 import { useAction } from '../../hooks/useAction';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -18,7 +19,6 @@ import { DiscardDialog } from '../Dialog';
 import { FormLayout } from '../FormLayout';
 import { AboutFields, LocationFields, ScheduleFields } from './ShopFields';
 import { getShopFormValues, shopFormSchema, type ShopFormValues } from './shopFormValues';
-import { useShopDraft } from './useShopDraft';
 import { VerificationBanner } from './VerificationBanner';
 
 export const MY_SHOP_KEY = ['myShop', 'profile'];

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { useNotificationSummary } from '../../hooks/notifications/useNotificationSummary';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useNotificationSummary } from '../../hooks/useNotificationSummary';
 import { IconButton } from '../IconButton';
 
 export function NotificationBell(): ReactElement {

@@ -4,12 +4,12 @@ import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { LIMITS } from '../../../domain/limits';
 import { dueDateChangeSchema, type Order } from '../../../domain/orders';
+import { useOrderChange } from '../../hooks/orders/useOrderChange';
 import { formatWeekdayDate } from '../../utils/formatDate';
 import { DateField } from '../DateField';
 import { FormTextField } from '../FormTextField';
 import { OrderSheet } from './OrderSheet';
 import { createPastDateCheck, getShopToday } from './shopDates';
-import { useOrderChange } from './useOrderChange';
 
 export function DueDateSheet({
   order,

@@ -8,7 +8,7 @@ import { Button } from '../Button';
 import { DateField } from '../DateField';
 import { FormTextField } from '../FormTextField';
 import { PhotoField } from '../photos/PhotoField';
-import type { MoveFormValues } from './moveForm';
+import type { MoveFormValues } from './moveFormValues';
 import { getShopToday } from './shopDates';
 
 interface MoveFieldsProps {

@@ -5,14 +5,14 @@ import { getDefaultDueDate } from '../../../domain/dueDates';
 import type { OrderMove } from '../../../domain/orderMoves';
 import type { Order } from '../../../domain/orders';
 import { useServices } from '../../context/ServicesContext';
+import { useOrderChange } from '../../hooks/orders/useOrderChange';
 import { getLocalUris } from '../../utils/draftPhoto';
 import { AppText } from '../AppText';
 import { NoteFields, QuoteFields } from './MoveFields';
-import { createMoveFormSchema } from './moveForm';
+import { createMoveFormSchema } from './moveFormValues';
 import { getMovePrompt, isDestructiveMove } from './moveText';
 import { OrderSheet } from './OrderSheet';
 import { getShopToday } from './shopDates';
-import { useOrderChange } from './useOrderChange';
 
 interface MoveSheetProps {
   order: Order;

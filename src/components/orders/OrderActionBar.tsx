@@ -3,10 +3,10 @@ import { createThreadId } from '../../../domain/chat';
 import { getAllowedMoves, type OrderParty } from '../../../domain/orderMoves';
 import type { Order } from '../../../domain/orders';
 import { formatRupees, STATUS_LABELS } from '../../../domain/orderText';
+import type { OrderButton } from '../../hooks/orders/useOrderButtons';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
-import type { OrderButton } from './useOrderButtons';
 
 interface OrderActionBarProps {
   order: Order;

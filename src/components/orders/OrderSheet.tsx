@@ -1,11 +1,11 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import type { Order } from '../../../domain/orders';
+import { useIsOrderLocked } from '../../hooks/orders/useIsOrderLocked';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { OfflineBanner } from '../OfflineBanner';
 import { Sheet } from '../Sheet';
 import { buildTimelineRows } from './timelineRows';
-import { useIsOrderLocked } from './useIsOrderLocked';
 
 interface OrderSheetProps extends Omit<ComponentProps<typeof Sheet>, 'visible'> {
   order: Order;

@@ -5,13 +5,13 @@ import {
   type OrderParty,
 } from '../../../domain/orderMoves';
 import type { Order } from '../../../domain/orders';
+import { useOrderChange } from '../../hooks/orders/useOrderChange';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card, CardHeader } from '../Card';
 import { MeasurementGrid } from '../measurements/MeasurementGrid';
 import { ProfilePicker } from '../measurements/ProfilePicker';
-import { useOrderChange } from './useOrderChange';
 
 function MeasurementAdditionForm({ order: { id, version } }: { order: Order }): ReactElement {
   const isOffline = useIsOffline();

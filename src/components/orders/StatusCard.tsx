@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { OrderParty } from '../../../domain/orderMoves';
 import type { Order } from '../../../domain/orders';
 import { STATUS_LABELS } from '../../../domain/orderText';
+import type { OrderButton } from '../../hooks/orders/useOrderButtons';
 import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
 import { defineStyles } from '../../utils/theme';
@@ -13,7 +14,6 @@ import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { describeDueState, describeStatus } from './orderDescriptions';
 import { STATUS_ICONS, STATUS_TONES } from './statusAppearance';
-import type { OrderButton } from './useOrderButtons';
 
 interface StatusCardProps {
   order: Order;

@@ -1,8 +1,8 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
-import { usePhotoUploads } from '../../hooks/usePhotoUploads';
+import { usePhotoPicker } from '../../hooks/photos/usePhotoPicker';
+import { usePhotoUploads } from '../../hooks/photos/usePhotoUploads';
 import { useStyles } from '../../hooks/useStyles';
 import { isServerPath, type DraftPhoto } from '../../utils/draftPhoto';
 import { defineStyles, MAX_FONT_SCALE } from '../../utils/theme';

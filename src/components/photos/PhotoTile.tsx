@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { UploadState } from '../../hooks/usePhotoUploads';
+import type { UploadState } from '../../hooks/photos/usePhotoUploads';
 import { useStyles } from '../../hooks/useStyles';
 import { defineStyles, MAX_FONT_SCALE } from '../../utils/theme';
 import { AppText } from '../AppText';

@@ -3,12 +3,12 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import { View } from 'react-native';
 import type { Review } from '../../../domain/reviews';
 import type { Shop, Stars } from '../../../domain/shops';
-import { useShopReviews } from '../../hooks/useShopReviews';
+import { useReviewCards } from '../../hooks/reviews/useReviewCards';
+import { useShopReviews } from '../../hooks/reviews/useShopReviews';
 import { EmptyState } from '../EmptyState';
 import { PagedList } from '../PagedList';
 import { RatingCard } from '../reviews/RatingCard';
 import { StarFilter } from '../reviews/StarFilter';
-import { useReviewCards } from '../reviews/useReviewCards';
 import { ShopDetails } from './ShopDetails';
 import { ShopSummary } from './ShopSummary';
 

@@ -11,9 +11,9 @@ import { DetailHeader } from '../../components/DetailHeader';
 import { EmptyState } from '../../components/EmptyState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { createScreenStyles, Screen } from '../../components/Screen';
-import { useChatState } from '../../hooks/useChat';
-import { useChatParty } from '../../hooks/useChatParty';
-import { useConversation } from '../../hooks/useConversation';
+import { useChatState } from '../../hooks/chat/useChat';
+import { useChatParty } from '../../hooks/chat/useChatParty';
+import { useConversation } from '../../hooks/chat/useConversation';
 import { useStyles } from '../../hooks/useStyles';
 import type { StackRoutes, StackScreenProps } from '../../navigation/routes';
 

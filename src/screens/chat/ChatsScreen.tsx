@@ -6,8 +6,8 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SkeletonList } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
+import { useThreadList } from '../../hooks/chat/useThreadList';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useThreadList } from '../../hooks/useThreadList';
 import type { TabScreenProps } from '../../navigation/routes';
 
 export function ChatsScreen({ navigation }: TabScreenProps<'Chats'>): ReactElement {

@@ -3,8 +3,8 @@ import { OriginPrompt } from '../../components/discover/OriginPrompt';
 import { ShopSearch } from '../../components/discover/ShopSearch';
 import { Screen } from '../../components/Screen';
 import { useFilterStore, useOrigin, useOriginStore } from '../../context/DiscoverContext';
-import { useCitySync } from '../../hooks/useCitySync';
-import { useOriginTracking } from '../../hooks/useOriginTracking';
+import { useCitySync } from '../../hooks/discover/useCitySync';
+import { useOriginTracking } from '../../hooks/discover/useOriginTracking';
 
 export function DiscoverScreen(): ReactElement {
   useOriginTracking();

@@ -5,7 +5,7 @@ import { MeasurementForm } from '../../components/measurements/MeasurementForm';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen } from '../../components/Screen';
-import { useMeasurementProfiles } from '../../hooks/useMeasurementProfiles';
+import { useMeasurementProfiles } from '../../hooks/measurements/useMeasurementProfiles';
 import type { StackScreenProps } from '../../navigation/routes';
 
 function SavedProfileForm({ profileId }: { profileId: string }): ReactElement {

@@ -10,7 +10,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
-import { useMeasurementProfiles } from '../../hooks/useMeasurementProfiles';
+import { useMeasurementProfiles } from '../../hooks/measurements/useMeasurementProfiles';
 import type { TabScreenProps } from '../../navigation/routes';
 import { formatDay } from '../../utils/formatDate';
 

@@ -8,8 +8,8 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SkeletonList } from '../../components/Skeleton';
 import { useServices } from '../../context/ServicesContext';
+import { useOpenNotification } from '../../hooks/notifications/useOpenNotification';
 import { useAction } from '../../hooks/useAction';
-import { useOpenNotification } from '../../hooks/useOpenNotification';
 import { usePagedList } from '../../hooks/usePagedList';
 
 export function NotificationsScreen(): ReactElement {

@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Shop } from '../../../domain/shops';
 import { BookingForm, type BookingFormProps } from '../../components/booking/BookingForm';
-import { useBookingDraft } from '../../components/booking/useBookingDraft';
 import { DetailHeader } from '../../components/DetailHeader';
 import { EmptyState } from '../../components/EmptyState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen } from '../../components/Screen';
-import { useOrder } from '../../hooks/useOrder';
-import { useShop } from '../../hooks/useShop';
+import { useBookingDraft } from '../../hooks/booking/useBookingDraft';
+import { useOrder } from '../../hooks/orders/useOrder';
+import { useShop } from '../../hooks/shop/useShop';
 import type { StackScreenProps } from '../../navigation/routes';
 
 function RepeatBookingForm({

@@ -6,7 +6,7 @@ import { OrderRow } from '../../components/orders/OrderRow';
 import { OrdersHeader } from '../../components/orders/OrdersHeader';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { useOrderList } from '../../hooks/useOrderList';
+import { useOrderList } from '../../hooks/orders/useOrderList';
 import type { TabScreenProps } from '../../navigation/routes';
 
 const EMPTY_HINTS: Record<OrderGroup, string> = {

@@ -10,13 +10,13 @@ import { OrderTimeline } from '../../components/orders/OrderTimeline';
 import { RequestCard } from '../../components/orders/RequestCard';
 import { SnapshotCard } from '../../components/orders/SnapshotCard';
 import { StatusCard } from '../../components/orders/StatusCard';
-import { useOrderButtons } from '../../components/orders/useOrderButtons';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen, ScreenBody } from '../../components/Screen';
+import { useMarkOrderNotificationsRead } from '../../hooks/notifications/useMarkOrderNotificationsRead';
+import { useOrder } from '../../hooks/orders/useOrder';
+import { useOrderButtons } from '../../hooks/orders/useOrderButtons';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { LoadState } from '../../hooks/useLoadState';
-import { useMarkOrderNotificationsRead } from '../../hooks/useMarkOrderNotificationsRead';
-import { useOrder } from '../../hooks/useOrder';
 import type { StackScreenProps } from '../../navigation/routes';
 
 function OrderView({ order, loadState }: { order: Order; loadState: LoadState }): ReactElement {

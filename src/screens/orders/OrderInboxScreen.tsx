@@ -18,7 +18,7 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SectionLabel } from '../../components/SectionLabel';
-import { useOrderList } from '../../hooks/useOrderList';
+import { useOrderList } from '../../hooks/orders/useOrderList';
 import { useSearchText } from '../../hooks/useSearchText';
 import type { TabScreenProps } from '../../navigation/routes';
 

@@ -9,8 +9,8 @@ import { Screen } from '../../components/Screen';
 import { ShopActionBar } from '../../components/shop/ShopActionBar';
 import { ShopProfileList } from '../../components/shop/ShopProfileList';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
-import { useShop } from '../../hooks/useShop';
-import { useShopReviews } from '../../hooks/useShopReviews';
+import { useShopReviews } from '../../hooks/reviews/useShopReviews';
+import { useShop } from '../../hooks/shop/useShop';
 import type { StackScreenProps } from '../../navigation/routes';
 
 function ProfileSkeleton(): ReactElement {

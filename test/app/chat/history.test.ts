@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { buildMessageRows } from '../../../src/components/chat/messageRows';
 import { findGap, mergeMessages } from '../../../src/services/chat/history';
-import { buildMessageRows } from '../../../src/utils/messageRows';
 
 const seqBatches = fc.array(fc.array(fc.integer({ min: 1, max: 30 }), { minLength: 1 }), {
   minLength: 1,

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
+import { describePosition } from '../../../src/components/map/describePosition';
 import { CITIES, searchCities } from '../../../src/utils/cities';
-import { describePosition } from '../../../src/utils/describePosition';
 
 test.each([
   [' LAHORE ', 'Lahore'],

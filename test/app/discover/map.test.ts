@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { getDistanceKm, SEARCH_RADII_KM } from '../../../domain/geo';
+import { getShopAreas } from '../../../src/components/discover/shopAreas';
+import { findClusters } from '../../../src/components/discover/shopClusters';
 import {
   fitCamera,
   getPositionAt,
@@ -12,8 +14,6 @@ import {
 } from '../../../src/services/map/mapGeometry';
 import { getMarkerBox, layOutLabels } from '../../../src/services/map/mapLabels';
 import { getScreenRings } from '../../../src/services/map/mapRings';
-import { getShopAreas } from '../../../src/utils/shopAreas';
-import { findClusters } from '../../../src/utils/shopClusters';
 
 const size = { width: 360, height: 480 };
 const CENTER = { lat: 31.5, lng: 74.3 };
