@@ -19,7 +19,7 @@ export interface Review {
   text: string;
   createdAt: string;
   editedAt: string | null;
-  /** The shop's answer. */
+  /** Written by the shop's owner. The screens call it the answer. */
   reply: string | null;
 }
 

@@ -57,7 +57,7 @@ const CHECK_INPUT = `
       WHEN i.order_id IS NOT NULL AND NOT ${IS_ORDER_OF_THREAD} THEN 'order_missing'
       WHEN i.image_url IS NOT NULL AND NOT ${IS_OWN_UPLOAD} THEN 'upload_missing'
       ELSE 'accepted'
-    END AS verdict
+    END AS outcome
   FROM json_to_recordset($1) AS i (
     index integer, thread_id text COLLATE "C", customer_id uuid, shop_id uuid, sender_id uuid,
     client_id text, type text, text text, image_url text, order_id uuid, connection_id text)
@@ -88,11 +88,11 @@ const INSERT_MESSAGES = `
 
 const APPEND_MESSAGES = `
   WITH checked AS (${CHECK_INPUT}),
-    accepted AS (SELECT * FROM checked WHERE verdict = 'accepted'),
+    accepted AS (SELECT * FROM checked WHERE outcome = 'accepted'),
     reserved AS (${RESERVE_SEQS}),
     inserted AS (${INSERT_MESSAGES})
   SELECT
-    CASE WHEN verdict = 'accepted' AND m.id IS NULL THEN 'closed' ELSE verdict END AS verdict,
+    CASE WHEN outcome = 'accepted' AND m.id IS NULL THEN 'closed' ELSE outcome END AS outcome,
     coalesce(m.id, original_id) AS id,
     coalesce(m.seq, original_seq) AS seq,
     coalesce(m.sent_at, original_sent_at) AS "sentAt",
@@ -103,7 +103,7 @@ const APPEND_MESSAGES = `
   ORDER BY index`;
 
 interface ResultRow extends MessageReceipt {
-  verdict: 'accepted' | 'repeated' | keyof typeof REFUSALS;
+  outcome: 'accepted' | 'repeated' | keyof typeof REFUSALS;
 }
 
 function convertToInputRow(message: NewMessage, index: number): object {
@@ -136,8 +136,8 @@ export async function appendMessages(
   for (let retryCount = 0; ; retryCount += 1) {
     try {
       const rows = await db.query<ResultRow>(APPEND_MESSAGES, parameters, 'append_messages');
-      return rows.map(({ verdict, id, seq, sentAt }) =>
-        verdict === 'accepted' || verdict === 'repeated' ? { id, seq, sentAt } : REFUSALS[verdict],
+      return rows.map(({ outcome, id, seq, sentAt }) =>
+        outcome === 'accepted' || outcome === 'repeated' ? { id, seq, sentAt } : REFUSALS[outcome],
       );
     } catch (error) {
       // Another process stored one of the messages meanwhile. A retry finds it as a repeat.

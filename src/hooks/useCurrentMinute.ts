@@ -1,7 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { MINUTE_MS } from '../../domain/dates';
 
-// Timers pause in the background, so one aimed at the next minute would be late on return.
+// Timers pause in the background, so a timeout set for the next minute would fire late.
 const POLL_INTERVAL_MS = 5000;
 
 function subscribeToClock(onTick: () => void): () => void {

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
 
-/** Keeps the stored user in step with changes made on other devices. */
+/** Keeps the stored user in sync with changes made on other devices. */
 export function useUserRefresh(): void {
   const { api, session } = useServices();
   useQuery({

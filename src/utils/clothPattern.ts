@@ -1,6 +1,6 @@
 interface Palette {
-  ground: string;
-  thread: string;
+  background: string;
+  foreground: string;
   accent: string;
 }
 
@@ -14,17 +14,17 @@ interface ClothPatternOptions {
 }
 
 const PALETTES: [Palette, ...Palette[]] = [
-  { ground: '#6E1F2B', thread: '#E9C584', accent: '#1D2B50' },
-  { ground: '#1F3A5F', thread: '#F1E6D0', accent: '#B5492F' },
-  { ground: '#2F5D50', thread: '#EEDDB0', accent: '#D19F3A' },
-  { ground: '#4B2C4F', thread: '#EBD3A8', accent: '#C9718B' },
-  { ground: '#C8922B', thread: '#FBF0D3', accent: '#6B2A20' },
-  { ground: '#EBD0C5', thread: '#A4524A', accent: '#6E8560' },
-  { ground: '#14595F', thread: '#F3E3BE', accent: '#D9764A' },
-  { ground: '#A4472A', thread: '#F7E4C4', accent: '#27323F' },
-  { ground: '#F1E7D2', thread: '#2C4770', accent: '#C0863A' },
-  { ground: '#26221F', thread: '#D9B770', accent: '#9C2F35' },
-  { ground: '#9B2450', thread: '#F6D9A0', accent: '#1F5C55' },
+  { background: '#6E1F2B', foreground: '#E9C584', accent: '#1D2B50' },
+  { background: '#1F3A5F', foreground: '#F1E6D0', accent: '#B5492F' },
+  { background: '#2F5D50', foreground: '#EEDDB0', accent: '#D19F3A' },
+  { background: '#4B2C4F', foreground: '#EBD3A8', accent: '#C9718B' },
+  { background: '#C8922B', foreground: '#FBF0D3', accent: '#6B2A20' },
+  { background: '#EBD0C5', foreground: '#A4524A', accent: '#6E8560' },
+  { background: '#14595F', foreground: '#F3E3BE', accent: '#D9764A' },
+  { background: '#A4472A', foreground: '#F7E4C4', accent: '#27323F' },
+  { background: '#F1E7D2', foreground: '#2C4770', accent: '#C0863A' },
+  { background: '#26221F', foreground: '#D9B770', accent: '#9C2F35' },
+  { background: '#9B2450', foreground: '#F6D9A0', accent: '#1F5C55' },
 ];
 
 /** Motifs are drawn around the origin and positioned on a tile of 100 by 100 units. */
@@ -67,22 +67,22 @@ function drawFlower(petalCount: number, radius: number, fill: string): string {
   return `<path d="${petals.join('')}" fill="${fill}"/>`;
 }
 
-function drawAjrak({ thread, accent }: Palette): string {
+function drawAjrak({ foreground, accent }: Palette): string {
   return (
-    positionMotif(drawFlower(8, 32, thread) + drawDot(5, accent), 50, 50) +
+    positionMotif(drawFlower(8, 32, foreground) + drawDot(5, accent), 50, 50) +
     repeatAtCorners(
-      drawDot(15, accent) + drawStitch('circle r="18"', thread) + drawFlower(6, 9, thread),
+      drawDot(15, accent) + drawStitch('circle r="18"', foreground) + drawFlower(6, 9, foreground),
     ) +
-    repeatAtEdges(drawDiamond(4, thread))
+    repeatAtEdges(drawDiamond(4, foreground))
   );
 }
 
-function drawPaisley({ thread, accent }: Palette): string {
+function drawPaisley({ foreground, accent }: Palette): string {
   const paisley =
-    `<path d="M0 22C-20 22-22-2-7-12 1-17 5-22 1-28 17-22 18-4 17 5 16 15 10 22 0 22Z" fill="none" stroke="${thread}" stroke-width="2"/>` +
-    positionMotif(drawDot(10, accent) + drawFlower(6, 9, thread), 0, 6) +
-    positionMotif(drawDot(2, thread), 7, -11);
-  const sprig = drawFlower(5, 8, thread) + drawDot(1.5, accent);
+    `<path d="M0 22C-20 22-22-2-7-12 1-17 5-22 1-28 17-22 18-4 17 5 16 15 10 22 0 22Z" fill="none" stroke="${foreground}" stroke-width="2"/>` +
+    positionMotif(drawDot(10, accent) + drawFlower(6, 9, foreground), 0, 6) +
+    positionMotif(drawDot(2, foreground), 7, -11);
+  const sprig = drawFlower(5, 8, foreground) + drawDot(1.5, accent);
   return (
     positionMotif(paisley, 25, 30) +
     positionMotif(paisley, 75, 70, 180) +
@@ -91,21 +91,21 @@ function drawPaisley({ thread, accent }: Palette): string {
   );
 }
 
-function drawLattice({ thread, accent }: Palette): string {
+function drawLattice({ foreground, accent }: Palette): string {
   return (
-    drawStitch('path d="M50 0L100 50 50 100 0 50Z"', thread) +
-    positionMotif(drawDiamond(19, accent) + drawDiamond(7, thread), 50, 50) +
-    repeatAtCorners(drawFlower(4, 24, thread) + drawDot(3.5, accent))
+    drawStitch('path d="M50 0L100 50 50 100 0 50Z"', foreground) +
+    positionMotif(drawDiamond(19, accent) + drawDiamond(7, foreground), 50, 50) +
+    repeatAtCorners(drawFlower(4, 24, foreground) + drawDot(3.5, accent))
   );
 }
 
-function drawBlockPrint({ thread, accent }: Palette): string {
+function drawBlockPrint({ foreground, accent }: Palette): string {
   const plant =
     `<path d="M0 6V28" stroke="${accent}" stroke-width="2"/>` +
     `<path d="M0 26Q-14 26-16 13-3 14 0 26Q14 26 16 13 3 14 0 26" fill="${accent}"/>` +
-    drawFlower(7, 17, thread) +
+    drawFlower(7, 17, foreground) +
     drawDot(3, accent);
-  const dot = drawDiamond(3.5, thread);
+  const dot = drawDiamond(3.5, foreground);
   return (
     positionMotif(plant, 25, 20) +
     positionMotif(plant, 75, 70) +
@@ -114,12 +114,12 @@ function drawBlockPrint({ thread, accent }: Palette): string {
   );
 }
 
-function drawBorder({ thread, accent }: Palette): string {
-  const rosette = drawFlower(8, 19, thread) + drawDot(3, accent);
+function drawBorder({ foreground, accent }: Palette): string {
+  const rosette = drawFlower(8, 19, foreground) + drawDot(3, accent);
   return (
     `<rect x="8" width="30" height="100" fill="${accent}"/>` +
-    drawStitch('path d="M3 0V100M43 0V100"', thread) +
-    [12.5, 37.5, 62.5, 87.5].map((y) => positionMotif(drawDiamond(8, thread), 23, y)).join('') +
+    drawStitch('path d="M3 0V100M43 0V100"', foreground) +
+    [12.5, 37.5, 62.5, 87.5].map((y) => positionMotif(drawDiamond(8, foreground), 23, y)).join('') +
     positionMotif(rosette, 73, 25) +
     positionMotif(rosette, 73, 75)
   );
@@ -149,6 +149,6 @@ export function drawClothPattern(
     `<svg xmlns="http://www.w3.org/2000/svg" ${size} viewBox="0 0 ${width} ${height}" preserveAspectRatio="xMidYMid slice">` +
     `<defs><pattern id="${patternId}" width="${tileSize}" height="${tileSize}" patternUnits="userSpaceOnUse">` +
     `<g transform="scale(${tileSize / 100})">${drawPrint(palette)}</g></pattern></defs>` +
-    `<rect ${size} fill="${palette.ground}"/><rect ${size} fill="url(#${patternId})"/></svg>`
+    `<rect ${size} fill="${palette.background}"/><rect ${size} fill="url(#${patternId})"/></svg>`
   );
 }

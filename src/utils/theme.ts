@@ -12,7 +12,7 @@ export const fonts = {
 /** Limits the system's text size, which reaches 3.6 on iOS. `compact` is for bars and badges. */
 export const MAX_FONT_SCALE = { default: 2, compact: 1.2 };
 
-const measures = {
+const sharedTokens = {
   fonts,
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, gutter: 16 },
   radii: { sm: 12, md: 16, lg: 20, button: 14, sheet: 24, pill: 999 },
@@ -38,15 +38,15 @@ const measures = {
   },
 } as const;
 
-export type Theme = typeof measures & { isDark: boolean; colors: typeof lightColors };
+export type Theme = typeof sharedTokens & { isDark: boolean; colors: typeof lightColors };
 export type ColorName = keyof Theme['colors'];
 export type TextVariant = keyof Theme['typography'];
 export type FontWeight = keyof Theme['fonts'];
 /** A colour that has a matching `${tone}Wash` background. */
 export type Tone = 'brand' | 'clay' | 'good' | 'caution' | 'critical';
 
-export const lightTheme: Theme = { ...measures, isDark: false, colors: lightColors };
-export const darkTheme: Theme = { ...measures, isDark: true, colors: darkColors };
+export const lightTheme: Theme = { ...sharedTokens, isDark: false, colors: lightColors };
+export const darkTheme: Theme = { ...sharedTokens, isDark: true, colors: darkColors };
 
 /** Types a theme-to-styles factory for `useStyles`, and builds its sheet once per theme. */
 export function defineStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

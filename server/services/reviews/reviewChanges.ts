@@ -122,7 +122,7 @@ export async function deleteReview(context: ReviewChangeContext, reviewId: strin
   await updateReviewAndScores(context, review, { text: null, deletedAt });
 }
 
-/** Only the first answer notifies the author. */
+/** Only the first reply notifies the author. */
 export async function saveReply(
   context: ReviewChangeContext,
   reviewId: string,

@@ -17,7 +17,7 @@ import { PartyRow } from '../PartyRow';
 import { FitAndFabricFields, GarmentFields, HandoverFields } from './BookingFields';
 import {
   createBookingFormSchema,
-  createBookingValues,
+  createBookingFormValues,
   type BookingFormValues,
 } from './bookingFormValues';
 
@@ -35,7 +35,7 @@ function showFirstError(errors: FieldErrors<BookingFormValues>): void {
 export function BookingForm({ shop, draft, pastOrder }: BookingFormProps): ReactElement {
   const isOffline = useIsOffline();
   const [defaultValues] = useState(
-    () => draft.storedValues ?? createBookingValues(shop, pastOrder),
+    () => draft.storedValues ?? createBookingFormValues(shop, pastOrder),
   );
   const form = useForm({ resolver: zodResolver(createBookingFormSchema(shop)), defaultValues });
   const { control, subscribe } = form;
@@ -51,7 +51,7 @@ export function BookingForm({ shop, draft, pastOrder }: BookingFormProps): React
 
   function resetForm(): void {
     const discardedValues = form.getValues();
-    form.reset(createBookingValues(shop, pastOrder));
+    form.reset(createBookingFormValues(shop, pastOrder));
     void draft.discardValues(discardedValues);
     setIsRestored(false);
     setIsConfirmingReset(false);

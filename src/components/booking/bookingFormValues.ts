@@ -22,7 +22,7 @@ export function createBookingFormSchema(shop: Shop): z.ZodType<Booking, BookingF
 }
 
 /** A new booking with its own `clientId`, filled in from `pastOrder` when ordering again. */
-export function createBookingValues(shop: Shop, pastOrder?: Order): BookingFormValues {
+export function createBookingFormValues(shop: Shop, pastOrder?: Order): BookingFormValues {
   const onlyCategory = shop.categories.length === 1 ? shop.categories[0] : undefined;
   return {
     clientId: randomUUID(),

@@ -50,7 +50,7 @@ function OrderLabel({ orderId }: { orderId: string }): ReactElement {
   );
 }
 
-/** Stands above a message that is about the order. */
+/** Shown above a message that carries `orderId`. */
 export function ChatOrderCard({ orderId }: { orderId: string }): ReactElement {
   const styles = useStyles(createStyles);
   const navigation = useAppNavigation();

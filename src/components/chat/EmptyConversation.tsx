@@ -12,7 +12,7 @@ const createStyles = defineStyles(({ spacing }) => ({
   own: { alignSelf: 'flex-end' },
 }));
 
-/** Stands in for the message list while there is no message to show. */
+/** Replaces the message list while there is no message to show. */
 export function EmptyConversation({ loadState }: { loadState: LoadState }): ReactElement {
   const { isLoading, error, refresh } = loadState;
   const styles = useStyles(createStyles);

@@ -58,7 +58,7 @@ const PhotoImage = memo(function PhotoImage({
     };
   }, [api, path, thumbnail, isPrivate, accessToken]);
 
-  // A change of connectivity earns a failed image another attempt.
+  // A failed image is retried when connectivity changes.
   if (failure && failure.wasOffline !== isOffline) setFailure(undefined);
 
   if (!source || failure?.source === source) {

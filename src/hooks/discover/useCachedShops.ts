@@ -9,7 +9,7 @@ import {
 import {
   createShopCache,
   filterCachedShops,
-  type ShopOrder,
+  type ShopListSort,
   type ShopSnapshot,
 } from '../../services/storage/shopCache';
 import { useCurrentMinute } from '../useCurrentMinute';
@@ -21,7 +21,7 @@ import { useResource } from '../useResource';
  * cached shops that match `criteria`. Either way, Open now follows the clock.
  */
 export function useCachedShops(
-  order: ShopOrder,
+  sort: ShopListSort,
   criteria: SearchCriteria,
   { shops: loadedShops, fetchedAt }: Partial<ShopSnapshot> = {},
 ): { shops: NearbyShop[]; fetchedAt: string | undefined } {
@@ -30,23 +30,23 @@ export function useCachedShops(
   const queryClient = useQueryClient();
   const now = useCurrentMinute();
   const cache = useMemo(() => createShopCache(storage, userId), [storage, userId]);
-  const cached = useResource(['shopCache', order], () => cache.readSnapshot(order)).data;
+  const cached = useResource(['shopCache', sort], () => cache.readSnapshot(sort)).data;
 
   useEffect(() => {
     // The search text is not restored at the next launch, so its results would not fit.
     if (!loadedShops || !fetchedAt || criteria.q) return;
     cache
-      .writeSnapshot(order, { shops: loadedShops, fetchedAt })
-      .then((snapshot) => queryClient.setQueryData(['shopCache', order], snapshot))
+      .writeSnapshot(sort, { shops: loadedShops, fetchedAt })
+      .then((snapshot) => queryClient.setQueryData(['shopCache', sort], snapshot))
       .catch(console.warn);
-  }, [cache, queryClient, order, loadedShops, fetchedAt, criteria.q]);
+  }, [cache, queryClient, sort, loadedShops, fetchedAt, criteria.q]);
 
   const shops = useMemo(
     () =>
       loadedShops
         ? applyDeviceFilters(loadedShops, criteria, now)
-        : filterCachedShops(cached?.shops ?? [], order, criteria, now),
-    [loadedShops, cached, order, criteria, now],
+        : filterCachedShops(cached?.shops ?? [], sort, criteria, now),
+    [loadedShops, cached, sort, criteria, now],
   );
   return { shops, fetchedAt: fetchedAt ?? (shops.length > 0 ? cached?.fetchedAt : undefined) };
 }

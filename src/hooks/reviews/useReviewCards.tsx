@@ -12,37 +12,37 @@ interface ReviewCards {
   overlays: ReactElement;
 }
 
-/** Review cards that anyone can report, and that the shop's owner can answer. */
+/** Review cards that anyone can report, and that the shop's owner can reply to. */
 export function useReviewCards(): ReviewCards {
   const user = useCurrentUser();
-  const [reviewToReport, setReviewToReport] = useState<Review | null>(null);
-  const [reviewToAnswer, setReviewToAnswer] = useState<Review | null>(null);
+  const [reportTarget, setReportTarget] = useState<Review | null>(null);
+  const [replyTarget, setReplyTarget] = useState<Review | null>(null);
 
   function closeReplySheet(): void {
     // A slow save must not close the sheet of another review.
-    setReviewToAnswer((current) => (current === reviewToAnswer ? null : current));
+    setReplyTarget((current) => (current === replyTarget ? null : current));
   }
 
   return {
     renderReview: (review) => (
-      <ReviewCard review={review} onReport={() => setReviewToReport(review)}>
+      <ReviewCard review={review} onReport={() => setReportTarget(review)}>
         {review.shopId === user.shopId && (
           <Button
             label={review.reply ? 'Edit answer' : 'Answer'}
             icon={review.reply ? 'create-outline' : 'arrow-undo-outline'}
             variant="secondary"
             compact
-            onPress={() => setReviewToAnswer(review)}
+            onPress={() => setReplyTarget(review)}
           />
         )}
       </ReviewCard>
     ),
     overlays: (
       <>
-        {reviewToReport && (
-          <ReportDialog reviewId={reviewToReport.id} onClose={() => setReviewToReport(null)} />
+        {reportTarget && (
+          <ReportDialog reviewId={reportTarget.id} onClose={() => setReportTarget(null)} />
         )}
-        {reviewToAnswer && <ReplySheet review={reviewToAnswer} onClose={closeReplySheet} />}
+        {replyTarget && <ReplySheet review={replyTarget} onClose={closeReplySheet} />}
       </>
     ),
   };

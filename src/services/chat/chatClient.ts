@@ -14,7 +14,7 @@ import { createSyncScheduler } from './syncScheduler';
 import { sortThreads } from './threadState';
 import { createThreadSync } from './threadSync';
 
-/** The most recent threads load a page of messages unasked, so that they open offline. */
+/** This many recent threads prefetch a page of messages, so that they open offline. */
 const PREFETCHED_THREAD_COUNT = 10;
 
 /** Joins the modules of one account's chat. They run until `context.signal` aborts. */

@@ -13,27 +13,27 @@ const FORMAT_VERSION = 1;
 /** A card is at most about 2 KB, and Android cannot read a stored value above 2 MB. */
 const MAX_SHOP_COUNT = 200;
 
-export type ShopOrder = 'nearest' | ShopSort;
+export type ShopListSort = 'nearest' | ShopSort;
 
 export interface ShopSnapshot {
   shops: ShopCard[];
   fetchedAt: string;
 }
 
-/** Holds the start of the last list in each order. */
+/** Holds the start of the last list for each ShopListSort. */
 interface ShopCache {
-  readSnapshot(order: ShopOrder): Promise<ShopSnapshot | null>;
+  readSnapshot(sort: ShopListSort): Promise<ShopSnapshot | null>;
   /** Resolves to what was stored. */
-  writeSnapshot(order: ShopOrder, snapshot: ShopSnapshot): Promise<ShopSnapshot>;
+  writeSnapshot(sort: ShopListSort, snapshot: ShopSnapshot): Promise<ShopSnapshot>;
 }
 
 export function createShopCache(storage: StorageService, userId: string): ShopCache {
-  const getKey = (order: ShopOrder): string => getAccountKey(userId, `shops/${order}`);
+  const getKey = (sort: ShopListSort): string => getAccountKey(userId, `shops/${sort}`);
   return {
-    readSnapshot: (order) => storage.readValue(getKey(order), FORMAT_VERSION),
-    async writeSnapshot(order, { shops, fetchedAt }) {
+    readSnapshot: (sort) => storage.readValue(getKey(sort), FORMAT_VERSION),
+    async writeSnapshot(sort, { shops, fetchedAt }) {
       const snapshot = { shops: shops.slice(0, MAX_SHOP_COUNT), fetchedAt };
-      await storage.writeValue(getKey(order), FORMAT_VERSION, snapshot);
+      await storage.writeValue(getKey(sort), FORMAT_VERSION, snapshot);
       return snapshot;
     },
   };
@@ -42,7 +42,7 @@ export function createShopCache(storage: StorageService, userId: string): ShopCa
 /** Applies `criteria` to cached shops, including the filters that the server normally applies. */
 export function filterCachedShops(
   shops: ShopCard[],
-  order: ShopOrder,
+  sort: ShopListSort,
   criteria: SearchCriteria,
   now: Date,
 ): NearbyShop[] {
@@ -52,5 +52,5 @@ export function filterCachedShops(
       (!category || shop.categories.includes(category)) &&
       (!q || getShopSearchText(shop).includes(q)),
   );
-  return order === 'nearest' ? matches.sort(compareByDistance) : matches;
+  return sort === 'nearest' ? matches.sort(compareByDistance) : matches;
 }

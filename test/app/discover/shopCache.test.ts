@@ -36,10 +36,10 @@ function buildShopCard(overrides = {}) {
   };
 }
 
-function filterNames(shops, order, criteria) {
+function filterNames(shops, sort, criteria) {
   return filterCachedShops(
     shops.map(buildShopCard),
-    order,
+    sort,
     { ...CRITERIA, ...criteria },
     NOON_IN_LAHORE,
   ).map(({ name }) => name);
@@ -73,8 +73,8 @@ test('one account cannot read the cached list of another', async () => {
 test.each([
   ['nearest', ['Near', 'Far']],
   ['rating', ['Far', 'Near']],
-])('a cached list in %s order is shown as %j', (order, expected) => {
-  expect(filterNames([{ name: 'Far', lat: 31.55 }, { name: 'Near' }], order, {})).toEqual(expected);
+])('a cached list in %s order is shown as %j', (sort, expected) => {
+  expect(filterNames([{ name: 'Far', lat: 31.55 }, { name: 'Near' }], sort, {})).toEqual(expected);
 });
 
 test.each([
