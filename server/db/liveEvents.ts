@@ -19,3 +19,8 @@ export function buildBroadcastCall(eventFields: string, exceptConnectionId = 'NU
     'type', 'broadcast', 'userIds', ARRAY[customer_id, owner_id],
     'exceptConnectionId', ${exceptConnectionId}, 'event', json_build_object(${eventFields})))`;
 }
+
+/** SQL that tells both parties to reload the thread in the current row. */
+export const THREAD_CHANGED_BROADCAST = buildBroadcastCall(
+  `'type', 'thread_changed', 'threadId', id`,
+);

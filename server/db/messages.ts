@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Message } from '../../domain/chat';
 import type { Page } from '../../domain/wire';
 import type { Queryable } from './database';
-import { buildBroadcastCall } from './liveEvents';
+import { THREAD_CHANGED_BROADCAST } from './liveEvents';
 import { createPage, decodeCursor, type PageRequest } from './pagination';
 
 /** SQL for a timestamp column in the wire format. */
@@ -46,7 +46,7 @@ export async function eraseMessagesBySender(tx: Queryable, senderId: string): Pr
     `UPDATE threads SET is_read_only = true
      WHERE id = ANY (ARRAY(
        SELECT id FROM threads WHERE $1 IN (customer_id, owner_id) ORDER BY id FOR NO KEY UPDATE))
-     RETURNING ${buildBroadcastCall(`'type', 'thread_changed', 'threadId', id`)}`,
+     RETURNING ${THREAD_CHANGED_BROADCAST}`,
     [senderId],
   );
   await tx.query('UPDATE messages SET text = NULL, image_url = NULL WHERE sender_id = $1', [

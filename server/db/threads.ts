@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { threadIdSchema, type Thread, type ThreadPage } from '../../domain/chat';
 import { queryRow, type Queryable } from './database';
-import { buildBroadcastCall } from './liveEvents';
+import { buildBroadcastCall, THREAD_CHANGED_BROADCAST } from './liveEvents';
 import { buildIsoTimestamp, MESSAGE_JSON } from './messages';
 import { createPage, cursorTimestampSchema, decodeCursor, type PageRequest } from './pagination';
 
@@ -104,7 +104,7 @@ export async function setThreadBlock(
     `UPDATE threads t
      SET blocked_by = CASE WHEN $3 THEN blocked_by || $1 ELSE array_remove(blocked_by, $1) END
      WHERE ${IS_PARTY} AND id = $2 AND ($1 = ANY (blocked_by)) <> $3
-     RETURNING ${buildBroadcastCall(`'type', 'thread_changed', 'threadId', id`)}`,
+     RETURNING ${THREAD_CHANGED_BROADCAST}`,
     [userId, threadId, isBlocked],
   );
 }

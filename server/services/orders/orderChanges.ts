@@ -13,12 +13,22 @@ import { STATUS_LABELS } from '../../../domain/orderText';
 import type { Queryable } from '../../db/database';
 import { getProfile } from '../../db/measurementProfiles';
 import { claimUploads, expireUploads } from '../../db/media';
-import { erasePastOrderDetails, updateOrder } from '../../db/orders';
+import { erasePastOrderDetails, lockOrder, updateOrder } from '../../db/orders';
 import { recordDelivery } from '../../db/shopScores';
-import { createFieldRefusal, Refusal } from '../../errors';
+import { assertCurrentVersion, createFieldRefusal, Refusal } from '../../errors';
+import type { Services } from '../services';
+import { purgeDeletedUserUploads } from '../uploads';
+import { getOrderParty, redactOrder } from './orderAccess';
 import { recordOrderEvent } from './orderEvents';
 
-export interface OrderChangeContext {
+interface OrderChangeRequest {
+  orderId: string;
+  userId: string;
+  /** The version that the user saw. */
+  version: number;
+}
+
+interface OrderChangeContext {
   tx: Queryable;
   /** Locked by `tx`. */
   order: Order;
@@ -27,6 +37,23 @@ export interface OrderChangeContext {
 }
 
 type Move = Pick<StatusChange, 'status'> & Partial<StatusChange>;
+
+/** Applies a party's change under the order's lock, and returns the order as that party sees it. */
+export async function runOrderChange(
+  services: Services,
+  { orderId, userId, version }: OrderChangeRequest,
+  applyChange: (context: OrderChangeContext) => Promise<Order>,
+): Promise<Order> {
+  const { db, getNow } = services;
+  const changed = await db.runTransaction(async (tx) => {
+    const order = await lockOrder(tx, orderId, getNow());
+    const actor = getOrderParty(order, userId);
+    assertCurrentVersion('order', order.version, version);
+    return applyChange({ tx, order, actor, now: getNow() });
+  });
+  if (changed.isCustomerDeleted) await purgeDeletedUserUploads(services, changed.customerId);
+  return redactOrder(changed, userId);
+}
 
 function getActorUserId({ order, actor }: OrderChangeContext): string | null {
   return { customer: order.customerId, shop: order.shopOwnerId, operator: null }[actor];
