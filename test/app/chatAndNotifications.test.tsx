@@ -1,18 +1,18 @@
 import { expect, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { createAppFixture } from './support/appFixture';
 import { flushUpdates, renderApp } from './support/renderApp';
-import { createWorld } from './support/world';
 
 const NOTIFICATION_TITLE = 'Come for the fitting';
 const MESSAGE_TEXT = 'Which buttons?';
 
 async function renderCustomerApp(getPath) {
-  const world = await createWorld();
-  const { server, customer, order, threadId } = world;
+  const fixture = await createAppFixture();
+  const { server, customer, order, threadId } = fixture;
   const { services, chatServer } = await renderApp(server, {
     account: customer,
-    path: getPath(world),
+    path: getPath(fixture),
   });
 
   async function receiveNotification() {

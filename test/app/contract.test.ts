@@ -4,10 +4,10 @@ import { findOrCreateUser, updateUser } from '../../server/db/users';
 import { createHttp } from '../../src/services/api/http';
 import {
   createClient,
-  createListedShop,
+  createOrder,
   createPendingShop,
-  placeOrder,
-  postReview,
+  createReview,
+  createVerifiedShop,
   signUp,
 } from '../support/apiFactories';
 import { createMemoryServer } from '../support/memoryServer/memoryServer';
@@ -30,7 +30,7 @@ const BACKENDS = {
 async function signUpParties(backend, profile = {}) {
   return {
     customer: await signUp(backend, 'customer'),
-    owner: await createListedShop(backend, profile),
+    owner: await createVerifiedShop(backend, profile),
   };
 }
 
@@ -67,19 +67,19 @@ describe.each(Object.entries(BACKENDS))('the %s server', (_name, backend) => {
   test('lists only the verified shops of the given cells', async () => {
     const karachi = { lat: 24.8608, lng: 67.0104 };
     const { customer } = await signUpParties(backend, { name: 'Elsewhere' });
-    await createListedShop(backend, { ...karachi, name: 'Verified' });
+    await createVerifiedShop(backend, { ...karachi, name: 'Verified' });
     await createPendingShop(backend, { ...karachi, name: 'Pending' });
     expect(await listShopNames(customer, karachi)).toEqual(['Verified']);
   });
 
   test('returns the first order for a repeated booking', async () => {
     const parties = await signUpParties(backend);
-    const first = await placeOrder(parties, 'requested', { clientId: 'booking-1' });
-    expect(await placeOrder(parties, 'requested', { clientId: 'booking-1' })).toEqual(first);
+    const first = await createOrder(parties, 'requested', { clientId: 'booking-1' });
+    expect(await createOrder(parties, 'requested', { clientId: 'booking-1' })).toEqual(first);
   });
 
   test('appends each move to the history', async () => {
-    const { history } = await placeOrder(await signUpParties(backend), 'accepted');
+    const { history } = await createOrder(await signUpParties(backend), 'accepted');
     expect(history).toMatchObject([
       { status: 'requested' },
       { status: 'quoted', quotePkr: 14_500 },
@@ -92,7 +92,7 @@ describe.each(Object.entries(BACKENDS))('the %s server', (_name, backend) => {
     { code: 'stale_version', status: 'stitching', versionOffset: -1 },
   ])('refuses a move with $code', async ({ code, status, versionOffset }) => {
     const parties = await signUpParties(backend);
-    const { id, version } = await placeOrder(parties, 'cutting');
+    const { id, version } = await createOrder(parties, 'cutting');
     const move = parties.owner.api.orders.changeStatus(id, {
       status,
       version: version + versionOffset,
@@ -102,15 +102,15 @@ describe.each(Object.entries(BACKENDS))('the %s server', (_name, backend) => {
 
   test('lists a delivered order as past', async () => {
     const parties = await signUpParties(backend);
-    await placeOrder(parties);
-    const { id } = await placeOrder(parties, 'delivered');
+    await createOrder(parties);
+    const { id } = await createOrder(parties, 'delivered');
     const page = await parties.owner.api.orders.listOrders({ group: 'past' });
     expect(page).toMatchObject({ items: [{ id }], nextCursor: null });
   });
 
   test('refuses a review before delivery', async () => {
     const parties = await signUpParties(backend);
-    const order = await placeOrder(parties, 'ready');
+    const order = await createOrder(parties, 'ready');
     const review = { orderId: order.id, stars: 4, text: 'Neat stitching.' } as const;
     await expect(parties.customer.api.reviews.createReview(review)).rejects.toMatchObject({
       status: 409,
@@ -119,7 +119,7 @@ describe.each(Object.entries(BACKENDS))('the %s server', (_name, backend) => {
 
   test('recomputes the rating and the trending score', async () => {
     const parties = await signUpParties(backend);
-    for (const stars of [5, 4]) await postReview(parties, stars);
+    for (const stars of [5, 4]) await createReview(parties, stars);
     expect(await parties.customer.api.shops.getShop(parties.owner.shop.id)).toMatchObject({
       ratingAvg: 4.5,
       ratingCount: 2,
@@ -130,15 +130,15 @@ describe.each(Object.entries(BACKENDS))('the %s server', (_name, backend) => {
   test('counts a shop as trending from its third review', async () => {
     const quetta = { lat: 30.1841, lng: 67.0014 };
     const parties = await signUpParties(backend, quetta);
-    for (const stars of [5, 5]) await postReview(parties, stars);
+    for (const stars of [5, 5]) await createReview(parties, stars);
     expect(await listShopNames(parties.customer, quetta, 'trending')).toEqual([]);
-    await postReview(parties, 3);
+    await createReview(parties, 3);
     expect(await listShopNames(parties.customer, quetta, 'trending')).toEqual(['Zardozi House']);
   });
 
   test('pages reviews newest first', async () => {
     const parties = await signUpParties(backend);
-    for (const stars of [3, 4]) await postReview(parties, stars);
+    for (const stars of [3, 4]) await createReview(parties, stars);
     const listPage = (cursor?) =>
       parties.customer.api.reviews.listShopReviews(parties.owner.shop.id, { limit: 1, cursor });
     const firstPage = await listPage();
@@ -155,8 +155,8 @@ test('the in-memory server sends every field that the real one does, with the sa
     const parties = await signUpParties(backend);
     const records = {
       user: await parties.customer.api.users.getCurrentUser(),
-      order: await placeOrder(parties, 'quoted'),
-      review: await postReview(parties, 5),
+      order: await createOrder(parties, 'quoted'),
+      review: await createReview(parties, 5),
       dashboard: await parties.owner.api.shops.getDashboard(),
     };
     return JSON.parse(

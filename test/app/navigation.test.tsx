@@ -2,9 +2,9 @@ import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getAccountKey } from '../../src/services/storage/storageService';
 import { signUp } from '../support/apiFactories';
+import { createAppFixture } from './support/appFixture';
 import { flushUpdates, renderApp } from './support/renderApp';
 import { signInAs } from './support/signIn';
-import { createWorld } from './support/world';
 
 async function pressText(text: string) {
   fireEvent.press(await screen.findByText(text));
@@ -18,7 +18,7 @@ async function storeDraft({ session, storage }) {
 }
 
 test('a link that arrives while signed out opens after sign-in', async () => {
-  const { server, customer, order } = await createWorld();
+  const { server, customer, order } = await createAppFixture();
   const { openLink } = await renderApp(server);
   await openLink(`orders/${order.id}`);
   await signInAs(server, customer);
@@ -26,20 +26,20 @@ test('a link that arrives while signed out opens after sign-in', async () => {
 });
 
 test('a link opens while the app is running', async () => {
-  const { server, customer, threadId } = await createWorld();
+  const { server, customer, threadId } = await createAppFixture();
   const { openLink } = await renderApp(server, { account: customer });
   await openLink(`chats/${threadId}`);
   expect(await screen.findByText('The lace has arrived.')).toBeOnTheScreen();
 });
 
 test('a link to another role’s screen opens the first tab', async () => {
-  const { server, verifier, order } = await createWorld();
+  const { server, verifier, order } = await createAppFixture();
   await renderApp(server, { account: verifier, path: `orders/${order.id}` });
   expect(await screen.findByText('Kaj Button')).toBeOnTheScreen();
 });
 
 test('the next account gets neither the link nor the cached data of the previous one', async () => {
-  const { server, customer } = await createWorld();
+  const { server, customer } = await createAppFixture();
   await renderApp(server, { account: customer, path: 'measurements' });
   await screen.findByText('Ammi');
   await pressText('Account');
@@ -52,7 +52,7 @@ test('the next account gets neither the link nor the cached data of the previous
 });
 
 test('signing out removes the account’s data from the device', async () => {
-  const { server, customer } = await createWorld();
+  const { server, customer } = await createAppFixture();
   const { services } = await renderApp(server, { account: customer, path: 'account' });
   const readDraft = await storeDraft(services);
   await pressText('Sign out');
@@ -61,7 +61,7 @@ test('signing out removes the account’s data from the device', async () => {
 });
 
 test('a 401 keeps the account’s data on the device', async () => {
-  const { server, customer } = await createWorld();
+  const { server, customer } = await createAppFixture();
   const { services } = await renderApp(server, { account: customer, path: 'account' });
   const readDraft = await storeDraft(services);
   await customer.api.auth.signOut();
@@ -71,7 +71,7 @@ test('a 401 keeps the account’s data on the device', async () => {
 });
 
 test('signing out asks first while a message is unsent', async () => {
-  const { server, customer, threadId } = await createWorld();
+  const { server, customer, threadId } = await createAppFixture();
   const { socket, openLink } = await renderApp(server, {
     account: customer,
     path: `chats/${threadId}`,
@@ -85,7 +85,7 @@ test('signing out asks first while a message is unsent', async () => {
 });
 
 test('a stale list reloads when its screen regains the focus', async () => {
-  const { server, customer } = await createWorld();
+  const { server, customer } = await createAppFixture();
   await renderApp(server, { account: customer, path: 'measurements' });
   await screen.findByText('Ammi');
   await pressText('Account');

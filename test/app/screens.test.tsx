@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { signUp } from '../support/apiFactories';
+import { createAppFixture } from './support/appFixture';
 import { findStretchedViews } from './support/findStretchedViews';
 import { flushUpdates, renderApp } from './support/renderApp';
 import { requestCode } from './support/signIn';
-import { createWorld } from './support/world';
 
 /** `text` is expected on the screen, and `value` in one of its fields. */
 const SCREENS = [
@@ -88,16 +88,16 @@ const SCREENS = [
 ];
 
 test.each(SCREENS)('$name shows its content', async ({ as, link, open, text, value }) => {
-  const world = await createWorld();
-  const accounts = { ...world, newcomer: await signUp(world.server, null) };
-  await renderApp(world.server, { account: accounts[as], path: link?.(world) });
+  const fixture = await createAppFixture();
+  const accounts = { ...fixture, newcomer: await signUp(fixture.server, null) };
+  await renderApp(fixture.server, { account: accounts[as], path: link?.(fixture) });
   await open?.();
 
   expect(
     await (text ? screen.findByText(text) : screen.findByDisplayValue(value)),
   ).toBeOnTheScreen();
   await flushUpdates();
-  expect(world.server.missingRoutes).toEqual([]);
+  expect(fixture.server.missingRoutes).toEqual([]);
   expect(findStretchedViews(screen.toJSON())).toEqual([]);
 });
 

@@ -5,7 +5,7 @@ import { createWeeklyHours } from '../../domain/hours';
 import { searchMapShops, searchNearest } from '../../src/services/search/nearestSearch';
 import { searchTopRated, searchTrending } from '../../src/services/search/rankedSearch';
 import { LAHORE } from '../support/factories';
-import { movePosition } from '../support/movePosition';
+import { movePosition } from '../support/geography';
 import { createSearchClient, loadAllPages } from '../support/searchClient';
 import { deleteAllShops, getIds, insertShops } from '../support/searchShops';
 import { setUpTestServer } from '../support/setUpTestServer';

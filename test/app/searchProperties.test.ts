@@ -5,7 +5,7 @@ import { encodeGeohash, getDistanceKm, SEARCH_RADII_KM } from '../../domain/geo'
 import { createWeeklyHours } from '../../domain/hours';
 import { searchNearest } from '../../src/services/search/nearestSearch';
 import { searchTopRated, searchTrending } from '../../src/services/search/rankedSearch';
-import { movePosition } from '../support/movePosition';
+import { movePosition } from '../support/geography';
 import { createSearchClient, loadAllPages } from '../support/searchClient';
 import { compareIds, getIds, insertShops, rankByBruteForce } from '../support/searchShops';
 import { setUpTestServer } from '../support/setUpTestServer';

@@ -10,19 +10,27 @@ import {
 } from '../../domain/cellCover';
 import { CELL_PATTERN, getCellCenter, getCellDistanceKm } from '../../domain/cells';
 import { encodeGeohash, getDistanceKm, SEARCH_RADII_KM } from '../../domain/geo';
-import { movePosition } from '../support/movePosition';
+import { movePosition } from '../support/geography';
 
 const KARACHI = { lat: 24.8608, lng: 67.0104 };
 
 // fc.double() would favour values near zero.
-const createRange = (min, max) =>
+const createUniformArbitrary = (min, max) =>
   fc.integer({ min: 0, max: 1e8 }).map((step) => min + ((max - min) * step) / 1e8);
-const fractions = createRange(0, 1);
-const bearings = createRange(0, 360);
+const fractions = createUniformArbitrary(0, 1);
+const bearings = createUniformArbitrary(0, 360);
 const radii = fc.constantFrom(...SEARCH_RADII_KM);
 const positions = fc.record({
-  lat: fc.oneof(createRange(-90, 90), createRange(89, 90), createRange(-90, -89)),
-  lng: fc.oneof(createRange(-180, 180), createRange(179.8, 180), createRange(-180, -179.8)),
+  lat: fc.oneof(
+    createUniformArbitrary(-90, 90),
+    createUniformArbitrary(89, 90),
+    createUniformArbitrary(-90, -89),
+  ),
+  lng: fc.oneof(
+    createUniformArbitrary(-180, 180),
+    createUniformArbitrary(179.8, 180),
+    createUniformArbitrary(-180, -179.8),
+  ),
 });
 
 function getPointInCell(cell, northFraction, eastFraction) {
@@ -36,7 +44,7 @@ describe('getCellDistanceKm', () => {
     fc.assert(
       fc.property(
         positions,
-        createRange(0, 30),
+        createUniformArbitrary(0, 30),
         bearings,
         lengths,
         (origin, km, bearing, length) => {
@@ -57,7 +65,7 @@ describe('getCellDistanceKm', () => {
 });
 
 test('the search area is the same for every origin in a 7-character cell', () => {
-  const interior = createRange(0.01, 0.99);
+  const interior = createUniformArbitrary(0.01, 0.99);
   fc.assert(
     fc.property(positions, interior, interior, radii, (origin, north, east, radiusKm) => {
       const neighbor = getPointInCell(encodeGeohash(origin, 7), north, east);

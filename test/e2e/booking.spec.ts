@@ -11,7 +11,8 @@ import {
 } from '../support/factories';
 import { getAllItems, getBody } from '../support/httpClient';
 import { expect, test } from './support/fixtures';
-import { expectStage, getButton, getShopDate } from './support/orders';
+import { getButton } from './support/locators';
+import { expectStage, getShopDate } from './support/orders';
 import { choosePhotos } from './support/photos';
 
 async function openBookingForm(openApp, { customer, owner }) {

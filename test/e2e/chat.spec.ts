@@ -6,8 +6,9 @@ import {
   createMessages,
   getStoredTexts,
 } from '../support/messageFactories';
-import { getBubbles, getComposer, getTab, sendText, setForeground } from './support/chat';
+import { getBubbles, getComposer, sendText, setForeground } from './support/chat';
 import { expect, test } from './support/fixtures';
+import { getTab } from './support/locators';
 import { choosePhotos } from './support/photos';
 
 test('a photo is retried after a failed upload, and opens full screen', async ({

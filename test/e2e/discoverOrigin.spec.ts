@@ -1,4 +1,5 @@
-import { createCustomer, LAHORE, moveNorth } from '../support/factories';
+import { createCustomer, LAHORE } from '../support/factories';
+import { moveNorth } from '../support/geography';
 import { getBody } from '../support/httpClient';
 import { createShopAt, expectShopNames, getShopCard, holdRequests } from './support/discover';
 import { expect, test } from './support/fixtures';

@@ -1,7 +1,8 @@
 import { createCustomer, createMeasurementProfile, createParties } from '../support/factories';
 import { getAllItems } from '../support/httpClient';
 import { expect, test } from './support/fixtures';
-import { expectStage, getButton } from './support/orders';
+import { getButton } from './support/locators';
+import { expectStage } from './support/orders';
 
 test('Acceptance 4: Measurement snapshot', async ({ server, openApp }) => {
   const { customer, owner } = await createParties(server);

@@ -1,7 +1,6 @@
 import { advanceOrder, createOrder, createParties } from '../support/factories';
-import { getTab } from './support/chat';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/orders';
+import { getButton, getTab } from './support/locators';
 
 test('the toast of a notification opens its order', async ({ server, openApp }) => {
   const parties = await createParties(server);

@@ -6,7 +6,8 @@ import {
 } from '../support/factories';
 import { getBody } from '../support/httpClient';
 import { expect, test } from './support/fixtures';
-import { expectStage, getButton, getShopDate, getTimelineRow } from './support/orders';
+import { getButton } from './support/locators';
+import { expectStage, getShopDate, getTimelineRow } from './support/orders';
 import { choosePhotos } from './support/photos';
 
 async function arrangeOrder(server, orderOptions = {}) {

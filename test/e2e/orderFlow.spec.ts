@@ -1,12 +1,8 @@
-import {
-  createAccount,
-  createCustomer,
-  createVerifier,
-  LAHORE,
-  moveNorth,
-} from '../support/factories';
+import { createAccount, createCustomer, createVerifier, LAHORE } from '../support/factories';
+import { moveNorth } from '../support/geography';
 import { expect, test } from './support/fixtures';
-import { expectStage, getButton } from './support/orders';
+import { getButton } from './support/locators';
+import { expectStage } from './support/orders';
 
 test('a new shop is approved, found, booked, and delivers the order', async ({
   server,

@@ -8,8 +8,8 @@ import {
   REVIEW_TEXT,
 } from '../support/reviewFactories';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 const getReviewField = (page) => page.getByRole('textbox', { name: 'Your review' });
 
 async function fillReview(page, stars, text) {

@@ -1,11 +1,6 @@
 import { MINUTE_MS } from '../../domain/dates';
-import {
-  createCustomer,
-  createShopOwner,
-  createVerifier,
-  LAHORE,
-  moveNorth,
-} from '../support/factories';
+import { createCustomer, createShopOwner, createVerifier, LAHORE } from '../support/factories';
+import { moveNorth } from '../support/geography';
 import { getBody } from '../support/httpClient';
 import { holdRequests } from './support/discover';
 import { expect, test } from './support/fixtures';

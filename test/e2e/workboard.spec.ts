@@ -1,7 +1,8 @@
 import { DAY_MS } from '../../domain/dates';
 import { createCustomer, createOrder, createShopOwner } from '../support/factories';
 import { expect, test } from './support/fixtures';
-import { getButton, getShopDate } from './support/orders';
+import { getButton } from './support/locators';
+import { getShopDate } from './support/orders';
 
 const ORDERS_BY_CUSTOMER = {
   Iqra: { status: 'cutting', quote: { dueDate: getShopDate(20) } },

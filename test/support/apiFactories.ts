@@ -46,7 +46,7 @@ export async function createPendingShop(backend, profile = {}) {
   return { ...owner, shop };
 }
 
-export async function createListedShop(backend, profile = {}) {
+export async function createVerifiedShop(backend, profile = {}) {
   const owner = await createPendingShop(backend, profile);
   const { api } = await signUp(backend, 'verifier');
   const { id, version } = owner.shop;
@@ -54,7 +54,7 @@ export async function createListedShop(backend, profile = {}) {
 }
 
 /** Books an order, and takes it through each stage up to `stage`. */
-export async function placeOrder({ customer, owner }, stage = 'requested', booking = {}) {
+export async function createOrder({ customer, owner }, stage = 'requested', booking = {}) {
   let order = await customer.api.orders.bookOrder({
     clientId: randomUUID(),
     shopId: owner.shop.id,
@@ -75,7 +75,7 @@ export async function placeOrder({ customer, owner }, stage = 'requested', booki
   return order;
 }
 
-export async function postReview(parties, stars, text = 'It fitted at the first try.') {
-  const order = await placeOrder(parties, 'delivered');
+export async function createReview(parties, stars, text = 'It fitted at the first try.') {
+  const order = await createOrder(parties, 'delivered');
   return parties.customer.api.reviews.createReview({ orderId: order.id, stars, text });
 }

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import { EARTH_RADIUS_KM } from '../../domain/geo';
 import { createWeeklyHours } from '../../domain/hours';
 import { getStageRange } from '../../domain/orderMoves';
 import { CATEGORIES } from '../../domain/shops';
@@ -9,10 +8,6 @@ import { findOrCreateUser, updateUser } from '../../server/db/users';
 import { createHttpClient, getBody } from './httpClient';
 
 export const LAHORE = { lat: 31.558, lng: 74.35071 };
-
-export function moveNorth({ lat, lng }, distanceKm) {
-  return { lat: lat + ((distanceKm / EARTH_RADIUS_KM) * 180) / Math.PI, lng };
-}
 
 /** A new session for `user`: an HTTP client with `id`, `user` and `accessToken`. */
 export async function signIn(server, user) {

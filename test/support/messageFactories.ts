@@ -31,11 +31,11 @@ export function buildNumberedTexts(count, label = 'Message') {
   return Array.from({ length: count }, (_, index) => `${label} ${index + 1}`);
 }
 
-/** The thread's texts in the database, in `seq` order, with 'photo' for an image. */
+/** The thread's stored texts in `seq` order: 'photo' for an image, null for an erased message. */
 export async function getStoredTexts(server, threadId) {
   const rows = await server.db.query(
-    'SELECT text FROM messages WHERE thread_id = $1 ORDER BY seq',
+    'SELECT text, image_url FROM messages WHERE thread_id = $1 ORDER BY seq',
     [threadId],
   );
-  return rows.map(({ text }) => text ?? 'photo');
+  return rows.map((row) => (row.image_url ? 'photo' : row.text));
 }

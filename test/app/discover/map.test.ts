@@ -19,15 +19,18 @@ const size = { width: 360, height: 480 };
 const CENTER = { lat: 31.5, lng: 74.3 };
 const CITY_VIEWPORT = { camera: fitCamera(CENTER, 10, size), size };
 
-const createRange = (min, max) => fc.double({ min, max, noNaN: true });
-const positions = fc.record({ lat: createRange(-60, 60), lng: createRange(-170, 170) });
-const cameras = fc.record({ center: positions, zoom: createRange(10, 19) });
+const createDoubleArbitrary = (min, max) => fc.double({ min, max, noNaN: true });
+const positions = fc.record({
+  lat: createDoubleArbitrary(-60, 60),
+  lng: createDoubleArbitrary(-170, 170),
+});
+const cameras = fc.record({ center: positions, zoom: createDoubleArbitrary(10, 19) });
 const offsets = fc.record({
   x: fc.integer({ min: -180, max: 180 }),
   y: fc.integer({ min: -240, max: 240 }),
 });
 const cityShops = fc.array(
-  fc.record({ lat: createRange(31.45, 31.55), lng: createRange(74.25, 74.35) }),
+  fc.record({ lat: createDoubleArbitrary(31.45, 31.55), lng: createDoubleArbitrary(74.25, 74.35) }),
   { maxLength: 60, size: 'max' },
 );
 
@@ -58,13 +61,18 @@ test('a pan stops at the edge of the world', () => {
 
 test('a zoom keeps the focal position where it is drawn', () => {
   fc.assert(
-    fc.property(cameras, offsets, createRange(-3, 3), (camera, focalOffset, zoomChange) => {
-      expectScreenOffset(
-        getPositionAt(camera, focalOffset),
-        zoomCamera(camera, zoomChange, focalOffset),
-        focalOffset,
-      );
-    }),
+    fc.property(
+      cameras,
+      offsets,
+      createDoubleArbitrary(-3, 3),
+      (camera, focalOffset, zoomChange) => {
+        expectScreenOffset(
+          getPositionAt(camera, focalOffset),
+          zoomCamera(camera, zoomChange, focalOffset),
+          focalOffset,
+        );
+      },
+    ),
   );
 });
 

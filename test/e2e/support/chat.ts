@@ -14,10 +14,6 @@ export function getBubbles(page: Page, name?: string | RegExp) {
   return page.getByRole('article', { name });
 }
 
-export function getTab(page: Page, name: string) {
-  return page.getByRole('tab', { name, exact: true });
-}
-
 /** React Native for Web derives `AppState` from the document's visibility. */
 export function setForeground(page: Page, isForeground: boolean) {
   return page.evaluate(

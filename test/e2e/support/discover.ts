@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { createShopOwner, LAHORE, moveNorth } from '../../support/factories';
+import { createShopOwner, LAHORE } from '../../support/factories';
+import { moveNorth } from '../../support/geography';
 import { insertShops } from '../../support/searchShops';
 
 /** The owner of a verified shop `distanceKm` north of central Lahore. */

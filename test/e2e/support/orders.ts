@@ -1,15 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import { addDays, getLocalDate } from '../../../domain/dates';
-
-const PAKISTAN_UTC_OFFSET_MINUTES = 300;
+import { PAKISTAN_UTC_OFFSET_MINUTES } from '../../support/geography';
 
 /** The date at the factories' shop, `dayCount` days from today. */
 export function getShopDate(dayCount: number) {
   return addDays(getLocalDate(new Date(), PAKISTAN_UTC_OFFSET_MINUTES), dayCount);
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export function getTimelineRow(page: Page, title: string) {

@@ -1,8 +1,8 @@
 import pg from 'pg';
 import { expect, onTestFinished, vi } from 'vitest';
 import { startServer } from '../../../server/server';
-import { createParties } from '../../support/factories';
-import { buildMessage, getThreadId, openSocket } from '../../support/testSocket';
+import { createChatParties } from '../../support/messageFactories';
+import { buildMessage, openSocket } from '../../support/testSocket';
 
 export function waitUntilPasses(assertion) {
   return vi.waitFor(assertion, { timeout: 20_000, interval: 20 });
@@ -10,10 +10,9 @@ export function waitUntilPasses(assertion) {
 
 /** A customer and a shop owner with a socket each, and no thread yet. */
 export async function connectParties(server, ownerServer = server) {
-  const parties = await createParties(server);
+  const parties = await createChatParties(server);
   return {
     ...parties,
-    threadId: getThreadId(parties),
     customerSocket: await openSocket(server, parties.customer),
     ownerSocket: await openSocket(ownerServer, parties.owner),
   };
@@ -33,11 +32,6 @@ export function buildMessages(threadId, texts) {
 /** The integers from 1 to `count`. */
 export function createRange(count) {
   return Array.from({ length: count }, (_, index) => index + 1);
-}
-
-export async function getStoredTexts(server, threadId) {
-  const sql = 'SELECT text FROM messages WHERE thread_id = $1 ORDER BY seq';
-  return (await server.db.query(sql, [threadId])).map(({ text }) => text);
 }
 
 /** Runs `sql` in a transaction that keeps its locks until the returned function commits it. */

@@ -6,13 +6,13 @@ import { LISTEN_PROBE_INTERVAL_MS } from '../../../server/db/liveEventListener';
 import { HEARTBEAT_INTERVAL_MS } from '../../../server/services/live/socketServer';
 import { createCustomer, signIn } from '../../support/factories';
 import { getBody } from '../../support/httpClient';
+import { getStoredTexts } from '../../support/messageFactories';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { buildMessage, openSocket } from '../../support/testSocket';
 import {
   buildMessages,
   connectParties,
   createRange,
-  getStoredTexts,
   startPeerServer,
   waitUntilPasses,
 } from './chatFixtures';

@@ -1,12 +1,12 @@
 import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { CLOSE_CODES } from '../../../domain/socketEvents';
+import { getStoredTexts } from '../../support/messageFactories';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { buildMessage } from '../../support/testSocket';
 import {
   buildMessages,
   connectParties,
   createRange,
-  getStoredTexts,
   holdThreadLock,
   waitForBlockedStatements,
 } from './chatFixtures';

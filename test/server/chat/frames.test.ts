@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { LIMITS } from '../../../domain/limits';
+import { getStoredTexts } from '../../support/messageFactories';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { buildMessage } from '../../support/testSocket';
-import { connectParties, createRange, getStoredTexts } from './chatFixtures';
+import { connectParties, createRange } from './chatFixtures';
 
 const server = setUpTestServer({ rates: { messagesPerMinute: 1e6, callsPerMinute: 1e6 } });
 

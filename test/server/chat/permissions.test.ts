@@ -12,9 +12,10 @@ import {
   decideOnShop,
   uploadImage,
 } from '../../support/factories';
+import { getStoredTexts } from '../../support/messageFactories';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { buildMessage, getThreadId, openSocket, sendMessageAs } from '../../support/testSocket';
-import { connectParties, getStoredTexts } from './chatFixtures';
+import { connectParties } from './chatFixtures';
 
 const server = setUpTestServer();
 const ACK = { type: 'ack' };

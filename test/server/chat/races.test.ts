@@ -1,12 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import { uploadImage } from '../../support/factories';
 import { getBody } from '../../support/httpClient';
+import { getStoredTexts } from '../../support/messageFactories';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { buildMessage, openSocket } from '../../support/testSocket';
 import {
   buildMessages,
   connectParties,
-  getStoredTexts,
   holdLocks,
   holdThreadLock,
   startPeerServer,

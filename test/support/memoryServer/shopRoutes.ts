@@ -14,9 +14,8 @@ import {
   shopDecisionSchema,
   submitProfile,
 } from '../../../domain/verification';
+import { PAKISTAN_UTC_OFFSET_MINUTES } from '../geography';
 import { createPage, getRecord, insertRecord, type Records, type Routes } from './records';
-
-const PAKISTAN_UTC_OFFSET_MINUTES = 300;
 
 export function createShopRoutes({ shops, orders, reviews }: Records): Routes {
   const getShopRecords = (table, id) => table.filter(({ shopId }) => shopId === id);

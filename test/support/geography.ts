@@ -2,6 +2,12 @@ import { EARTH_RADIUS_KM, toRadians } from '../../domain/geo';
 
 const { asin, atan2, cos, sin } = Math;
 
+export const PAKISTAN_UTC_OFFSET_MINUTES = 300;
+
+export function moveNorth({ lat, lng }, distanceKm) {
+  return { lat: lat + ((distanceKm / EARTH_RADIUS_KM) * 180) / Math.PI, lng };
+}
+
 /** The point `distanceKm` along the great circle that leaves `origin` at `bearingDegrees`. */
 export function movePosition(origin, distanceKm, bearingDegrees) {
   const lat = toRadians(origin.lat);

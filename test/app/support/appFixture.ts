@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createThreadId } from '../../../domain/chat';
 import {
-  createListedShop,
+  createOrder,
   createPendingShop,
-  placeOrder,
-  postReview,
+  createReview,
+  createVerifiedShop,
   signUp,
 } from '../../support/apiFactories';
 import { createMemoryServer } from '../../support/memoryServer/memoryServer';
@@ -47,19 +47,19 @@ function addThread(
 }
 
 /** An in-memory server with something to show on every screen. */
-export async function createWorld() {
+export async function createAppFixture() {
   const server = createMemoryServer();
   const customer = await signUp(server, 'customer', 'Sana Mir');
-  const parties = { customer, owner: await createListedShop(server) };
+  const parties = { customer, owner: await createVerifiedShop(server) };
 
   const profile = await customer.api.measurements.createProfile({
     label: 'Ammi',
     unit: 'in',
     waist: 32,
   });
-  const order = await placeOrder(parties, 'stitching', { measurementProfileId: profile.id });
-  await postReview(parties, 5);
-  const reportedReview = await postReview(parties, 1, 'Buy from my cousin instead.');
+  const order = await createOrder(parties, 'stitching', { measurementProfileId: profile.id });
+  await createReview(parties, 5);
+  const reportedReview = await createReview(parties, 1, 'Buy from my cousin instead.');
   await parties.owner.api.reviews.reportReview(reportedReview.id);
   server.records.notifications.push({
     id: randomUUID(),
@@ -79,7 +79,7 @@ export async function createWorld() {
     applicant: await createPendingShop(server, { name: 'Kaj Button' }),
     profile,
     order,
-    deliveredOrder: await placeOrder(parties, 'delivered'),
+    deliveredOrder: await createOrder(parties, 'delivered'),
     threadId: addThread(server.records, order),
   };
 }
