@@ -9,7 +9,7 @@ import { encodeGeohash, getDistanceKm, type Position } from './geo';
 import { LIMITS } from './limits';
 
 /** The circle that covers are computed from. The server may learn all of it. */
-export interface SearchArea {
+interface SearchArea {
   center: Position;
   radiusKm: number;
 }

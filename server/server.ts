@@ -8,7 +8,7 @@ import { createRateLimiters, DEFAULT_RATES, type Rates } from './services/rateLi
 import { startScheduledJobs } from './services/scheduledJobs';
 import type { Services } from './services/services';
 
-export interface ServerOptions
+interface ServerOptions
   extends
     Pick<Services, 'authSecret' | 'mail' | 'sms' | 'logger'>,
     Partial<Pick<Services, 'corsOrigins' | 'trustedProxyHops' | 'getNow'>> {

@@ -15,7 +15,12 @@ import { sendPage } from '../http/compression';
 import { getIdParam, parseInput, validateJson, validateQuery } from '../http/validation';
 import { bookOrder } from '../services/orders/booking';
 import { redactOrder } from '../services/orders/orderAccess';
-import { addMeasurements, moveDueDate, moveOrder } from '../services/orders/orderChanges';
+import {
+  addMeasurements,
+  moveDueDate,
+  moveOrder,
+  runOrderChange,
+} from '../services/orders/orderChanges';
 import type { Services } from '../services/services';
 
 // The rest of the body is parsed once its kind is known, so that errors name the right field.

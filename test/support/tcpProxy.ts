@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
-export interface TcpProxy {
+interface TcpProxy {
   url: string;
   /** Destroys every open connection, HTTP and WebSocket alike, and refuses new ones. */
   disconnect(): void;

@@ -3,7 +3,7 @@ import { createEmitter, type Unsubscribe } from '../../utils/emitter';
 const PROBE_INTERVAL_MS = 3000;
 
 /** What the operating system reports. Connectivity is only a hint, as it gives false offlines. */
-export interface DeviceState {
+interface DeviceState {
   isForeground: () => boolean;
   onForegroundChange: (listener: (isForeground: boolean) => void) => Unsubscribe;
   onConnectivityChange: (listener: () => void) => Unsubscribe;
