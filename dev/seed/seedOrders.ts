@@ -8,7 +8,7 @@ import { createReview, saveReply } from '../../server/services/reviews/reviewCha
 import { GARMENTS, REVIEW_TEXTS } from './sampleText';
 import type { SeedContext } from './seedContext';
 
-export interface OrderSeed {
+interface OrderSeed {
   customerId: string;
   shop: Shop;
   status: OrderStage;

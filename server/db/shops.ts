@@ -158,9 +158,12 @@ export async function listManagedShops(
   const after = decodeCursor(cursor, timestampAndIdCursorSchema);
   if (after) conditions.push(`(${sortColumns}) > (${after.map(parameters.add).join()})`);
 
+  // The subquery lets a search scan only the index.
   const rows = await db.query<ZonedRow<ManagedShop>>(
-    `SELECT ${MANAGED_SHOP_COLUMNS} FROM shops WHERE ${conditions.join(' AND ')}
-     ORDER BY ${sortColumns} LIMIT ${parameters.add(limit + 1)}`,
+    `SELECT ${MANAGED_SHOP_COLUMNS} FROM shops WHERE id IN (
+       SELECT id FROM shops WHERE ${conditions.join(' AND ')}
+       ORDER BY ${sortColumns} LIMIT ${parameters.add(limit + 1)}
+     ) ORDER BY ${sortColumns}`,
     parameters.values,
   );
   const shops = rows.map((row) => resolveTimeZone(row, now));

@@ -54,7 +54,7 @@ CREATE TABLE shops (
   CHECK ((submitted_at IS NOT NULL) = (verification = 'pending' OR pending_change IS NOT NULL))
 );
 CREATE INDEX shops_in_queue ON shops (submitted_at, id) WHERE submitted_at IS NOT NULL;
-CREATE INDEX shops_by_verification ON shops (verification, updated_at, id);
+CREATE INDEX shops_by_verification ON shops (verification, updated_at, id) INCLUDE (search_text);
 CREATE INDEX shops_by_newest_expired ON shops (newest_expired_at);
 CREATE INDEX shops_by_oldest_recent ON shops (oldest_recent_at);
 
