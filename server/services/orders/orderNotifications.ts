@@ -19,7 +19,8 @@ function getActorName(order: Order, userId: string | null): string {
 }
 
 function describeStatus(order: Order, actorName: string): string {
-  const price = formatRupees(order.quotePkr ?? 0);
+  // A no-break space keeps "Rs" on the same line as the amount.
+  const price = formatRupees(order.quotePkr ?? 0).replace(' ', '\u00a0');
   switch (order.status) {
     case 'requested':
       return `${actorName} is asking for a quote.`;

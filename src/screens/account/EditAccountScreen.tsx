@@ -16,6 +16,7 @@ import { Screen } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { StackScreenProps } from '../../navigation/routes';
 import { getLocalUris, toDraftPhotos, uploadedPathsSchema } from '../../utils/draftPhoto';
@@ -27,6 +28,7 @@ const accountFormSchema = z
 export function EditAccountScreen({ navigation }: StackScreenProps<'EditAccount'>): ReactElement {
   const { api, session, photos } = useServices();
   const { displayName, photoUrl } = useCurrentUser();
+  const isOffline = useIsOffline();
   const { control, handleSubmit, getValues, formState } = useForm({
     resolver: zodResolver(accountFormSchema),
     defaultValues: { displayName, photos: toDraftPhotos(photoUrl ? [photoUrl] : []) },
@@ -53,6 +55,7 @@ export function EditAccountScreen({ navigation }: StackScreenProps<'EditAccount'
             <Button
               label="Save"
               busy={saveAccount.isPending}
+              disabled={isOffline}
               onPress={handleSubmit((update) => saveAccount.run(update))}
             />
           </BottomBar>
