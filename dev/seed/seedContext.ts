@@ -21,8 +21,12 @@ export async function seedAccount(
   return user.id;
 }
 
-export async function seedClothPhoto(context: SeedContext, uploaderId: string): Promise<string> {
-  const svg = drawClothPattern(String(context.random.getFraction()), { width: 800, height: 600 });
+export async function seedClothPhoto(
+  context: SeedContext,
+  uploaderId: string,
+  patternSeed = String(context.random.getFraction()),
+): Promise<string> {
+  const svg = drawClothPattern(patternSeed, { width: 800, height: 600 });
   const { url } = await storeUpload(
     context,
     uploaderId,

@@ -22,7 +22,8 @@ export async function seedShop(
   const { db, random, getNow } = context;
   const ownerId = await seedAccount(context, 'shop', owner);
   const photoUrls: string[] = [];
-  while (photoUrls.length < PHOTO_COUNT) photoUrls.push(await seedClothPhoto(context, ownerId));
+  while (photoUrls.length < PHOTO_COUNT)
+    photoUrls.push(await seedClothPhoto(context, ownerId, `${name}:${photoUrls.length}`));
   const isBooked = random.getFraction() < BOOKED_SHARE;
   const shop = {
     ...SPECIALITY_PROFILES[speciality],

@@ -101,7 +101,7 @@ export async function seedTestCustomer(
     customerId,
     shop,
     status: 'stitching',
-    bookedDaysAgo: 5.1,
+    bookedDaysAgo: 5.3,
     updatedDaysAgo: 0.1,
     dueInDays: 6,
     booking: {
