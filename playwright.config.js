@@ -1,6 +1,12 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './test/e2e/support/chromium';
 
+// Each browser context would otherwise load two pages for an address bar that no test sees.
+const ADDRESS_BAR_FEATURES = 'WebUIOmniboxPopup,WebUIOmniboxAimPopup';
+// The switch replaces Playwright's own list, so the entries that stop background traffic repeat.
+const NETWORK_FEATURES =
+  'MediaRouter,OptimizationHints,NetworkTimeServiceQuerying,PreconnectToSearch,AimEnabled';
+
 export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/e2e/support/globalSetup.ts',
@@ -13,6 +19,9 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [`--disable-features=${ADDRESS_BAR_FEATURES},${NETWORK_FEATURES}`],
+    },
   },
 });

@@ -5,17 +5,20 @@ import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { EXPO_CLI_PATH, EXPO_PROCESS_OPTIONS } from '../../../dev/expoCommand';
+
+// Metro's default leaves half of a two-core machine idle.
+const WORKERS_OPTION = `--max-workers=${availableParallelism()}`;
 
 /** Exports the browser entry to a temporary directory, and serves it on a free port. */
 export async function startWebApp(): Promise<{ url: string; close: () => Promise<void> }> {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'turpai-web-'));
   await promisify(execFile)(
     process.execPath,
-    [EXPO_CLI_PATH, 'export', '--platform', 'web', '--output-dir', outputDirectory],
+    [EXPO_CLI_PATH, 'export', '--platform', 'web', '--output-dir', outputDirectory, WORKERS_OPTION],
     EXPO_PROCESS_OPTIONS,
   );
 
